@@ -1,0 +1,28 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+// Hermes has no Intl.Segmenter, so every host uses this library and they all agree.
+export { countGraphemes };
+
+/** Longer than any grapheme that people type. */
+const LONGEST = 64;
+
+function isFlagHalfAt(text: string, index: number): boolean {
+  const point = text.codePointAt(index) ?? 0;
+  return point >= 0x1f1e6 && point <= 0x1f1ff;
+}
+
+/** In UTF-16 units, and 0 for empty text. */
+export function lastGraphemeLength(text: string): number {
+  let start = Math.max(0, text.length - LONGEST);
+  if (text.codePointAt(start - 1)! > 0xffff) start--;
+  // Flags pair up from the start of their run.
+  while (isFlagHalfAt(text, start - 2)) start -= 2;
+  let length = 0;
+  for (const grapheme of splitGraphemes(text.slice(start))) length = grapheme.length;
+  return length;
+}
+
+export function firstGraphemeLength(text: string): number {
+  const [first = ''] = splitGraphemes(text.slice(0, LONGEST));
+  return first.length;
+}

@@ -1,0 +1,58 @@
+const LETTER = /[\p{L}\p{M}]/u;
+const APOSTROPHE = 39;
+const CURLY_APOSTROPHE = 0x2019;
+
+/** Letters of any alphabet, with inner apostrophes. */
+export const WORD_PATTERN = "[\\p{L}\\p{M}]+(?:['’][\\p{L}\\p{M}]+)*";
+
+export function isApostropheAt(text: string, index: number): boolean {
+  const code = text.charCodeAt(index);
+  return code === APOSTROPHE || code === CURLY_APOSTROPHE;
+}
+
+/** Whether the UTF-16 unit at `index` is a letter, or either half of one. */
+export function isLetterAt(text: string, index: number): boolean {
+  if (index < 0 || index >= text.length) return false;
+  const code = text.charCodeAt(index);
+  if (code < 128) return (code | 32) >= 97 && (code | 32) <= 122;
+  // A variation selector is a mark to Unicode, but it belongs to the emoji before it, as a keycap does.
+  if ((code & 0xfff0) === 0xfe00 || code === 0x20e3) return false;
+  const start = (code & 0xfc00) === 0xdc00 && index > 0 ? index - 1 : index;
+  const point = text.codePointAt(start)!;
+  return LETTER.test(String.fromCodePoint(start < index && point <= 0xffff ? code : point));
+}
+
+/** Where the word that ends at `end` starts. Inner and trailing apostrophes belong to it, an opening quote does not. */
+export function wordStart(text: string, end: number = text.length): number {
+  let start = end;
+  while (isLetterAt(text, start - 1) || (isApostropheAt(text, start - 1) && isLetterAt(text, start - 2))) start--;
+  return start;
+}
+
+/** Where the word that goes on at `start` ends. */
+export function wordEnd(text: string, start: number = 0): number {
+  let end = start;
+  while (isLetterAt(text, end) || (isApostropheAt(text, end) && isLetterAt(text, end + 1))) end++;
+  return end;
+}
+
+/** The form in which words are compared: lower case, with straight apostrophes. */
+export function plain(word: string): string {
+  return word.toLowerCase().replaceAll('’', "'");
+}
+
+/** `plain` without accents, so that "cafe" finds "café". */
+export function fold(word: string): string {
+  return plain(word)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+export function capitalize(word: string): string {
+  return word.replace(/^./u, (first) => first.toUpperCase());
+}
+
+export function startsWithCapital(word: string): boolean {
+  const first = word.slice(0, 1);
+  return first !== first.toLowerCase();
+}

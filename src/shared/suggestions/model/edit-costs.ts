@@ -1,0 +1,64 @@
+import { type Tap, THUMB_SPREAD } from '../types';
+import { ALPHABET, APOSTROPHE } from './format';
+
+// All costs are −ln(probability): 7 means about one letter in a thousand.
+const WRONG_LETTER = 7.2;
+const WRONG_VOWEL = 6;
+const WRONG_SOUND = 6.5;
+const EXTRA_LETTER = 7.5;
+const EXTRA_VOWEL = 6.5;
+const DOUBLED_LETTER = 4.5;
+const MISSING_LETTER = 5.2;
+const MISSING_VOWEL = 4.7;
+const MISSING_DOUBLE = 3.5;
+export const MISSING_ANOTHER = 3;
+/** Leaving it out saves two taps, so most people do. */
+export const MISSING_APOSTROPHE = 0.3;
+export const SWAPPED_LETTERS = 5;
+/** People nearly always know how a word starts. */
+export const AT_FIRST_LETTER = 1.5;
+
+const SIZE = ALPHABET.length;
+const VOWELS = 'aeiouy';
+const SOUND_ALIKE = ['cks', 'sz', 'gj', 'mn', 'dt', 'fv', 'bp', 'kq', 'ct', 'st', 'sx'];
+
+function table(cost: (first: string, second: string) => number): number[][] {
+  return Array.from(ALPHABET, (first) => Array.from(ALPHABET, (second) => cost(first, second)));
+}
+
+/** By the letter typed, then the letter meant. */
+const WRONG = table((typed, meant) => {
+  if (typed === meant) return 0;
+  if (typed === "'" || meant === "'") return Infinity;
+  if (VOWELS.includes(typed) && VOWELS.includes(meant)) return WRONG_VOWEL;
+  return SOUND_ALIKE.some((group) => group.includes(typed) && group.includes(meant)) ? WRONG_SOUND : WRONG_LETTER;
+});
+
+/** By the letter before, then the letter left out. */
+export const MISSING = table((before, letter) => {
+  if (letter === "'") return MISSING_APOSTROPHE;
+  if (letter === before) return MISSING_DOUBLE;
+  return VOWELS.includes(letter) ? MISSING_VOWEL : MISSING_LETTER;
+});
+
+export function extraCost(letter: number, before: number | undefined): number {
+  if (letter === before) return DOUBLED_LETTER;
+  return VOWELS.includes(ALPHABET[letter]) ? EXTRA_VOWEL : EXTRA_LETTER;
+}
+
+/**
+ * For each letter, the cost of its having been meant: a misspelling or a slip of the thumb, whichever is likelier.
+ * A tap on the line between two keys makes the neighbour nearly free; one in the middle of its key makes it about 6.
+ */
+export function meantCosts(typed: number, tap: Tap, extra: number): number[] {
+  const costs = WRONG[typed].map((cost) => cost && cost + extra);
+  if (typed === APOSTROPHE) return costs;
+  const squared = (letter: number): number =>
+    (tap.centers[letter - 1].x - tap.x) ** 2 + (tap.centers[letter - 1].y - tap.y) ** 2;
+  const own = squared(typed);
+  for (let letter = 1; letter < SIZE; letter++) {
+    const slip = Math.max(0, squared(letter) - own) / (2.4 * THUMB_SPREAD ** 2) + 1;
+    if (slip < costs[letter]) costs[letter] = slip;
+  }
+  return costs;
+}

@@ -1,0 +1,106 @@
+import { capitalize, fold, plain } from '@/shared/text/words';
+import { ALPHABET, BLOCKED, CAPITALIZED, CHILD_SHIFT, LETTER_MASK, type Sections, SPELLED_OUT } from './format';
+import { damaged } from './model-file';
+import { lowerBound } from './search';
+
+/** A place in the trie. Words are numbered in order, so those with this prefix are one run of ids that stops at `end`. */
+export interface Prefix {
+  node: number;
+  end: number;
+}
+
+const LONGEST_SPELLING = 40;
+
+/** The model's words, as a trie of their folded letters. */
+export class Vocabulary {
+  readonly nodes: Uint32Array;
+  readonly firstWord: Uint16Array;
+  readonly root: Prefix;
+
+  constructor(private readonly sections: Sections) {
+    this.nodes = sections.nodes;
+    this.firstWord = sections.nodeFirstWord;
+    this.root = { node: 0, end: sections.wordFlags.length };
+  }
+
+  /** One past a node's last child. Children come after their parent and are few, so no damage can make a walk endless. */
+  childrenEnd(node: number): number {
+    const first = this.nodes[node] >>> CHILD_SHIFT;
+    const end = this.nodes[node + 1] >>> CHILD_SHIFT;
+    if (first <= node || end < first || end - first > ALPHABET.length) throw damaged();
+    return end;
+  }
+
+  child(node: number, end: number, letter: number): Prefix | null {
+    const { nodes } = this;
+    const last = this.childrenEnd(node) - 1;
+    for (let child = nodes[node] >>> CHILD_SHIFT; child <= last; child++) {
+      const found = nodes[child] & LETTER_MASK;
+      if (found === letter) return { node: child, end: child < last ? this.firstWord[child + 1] : end };
+      if (found > letter) break;
+    }
+    return null;
+  }
+
+  /** `letters` must be folded. */
+  find(letters: string): Prefix | null {
+    let prefix: Prefix | null = this.root;
+    for (let i = 0; prefix && i < letters.length; i++) {
+      prefix = this.child(prefix.node, prefix.end, ALPHABET.indexOf(letters[i]));
+    }
+    return prefix;
+  }
+
+  /** One past the last word that is the prefix itself: "may" and "May" come before "maybe". */
+  wholeEnd({ node, end }: Prefix): number {
+    const first = this.nodes[node] >>> CHILD_SHIFT;
+    return first < this.childrenEnd(node) ? this.firstWord[first] : end;
+  }
+
+  /** The word's id, in its commonest form unless `keepCase` and it is known as written. */
+  idOf(word: string, keepCase: boolean = false): number | undefined {
+    const prefix = this.find(fold(word));
+    if (!prefix) return undefined;
+    const first = this.firstWord[prefix.node];
+    const count = this.wholeEnd(prefix) - first;
+    if (keepCase && count === 2 && this.spell(first + 1) === word) return first + 1;
+    return count > 0 ? first : undefined;
+  }
+
+  /** The word as it is usually written, if the model knows these very letters. */
+  usualForm(word: string): string | undefined {
+    const id = this.idOf(word);
+    const form = id === undefined ? undefined : this.spell(id);
+    return form && plain(form) === plain(word) ? form : undefined;
+  }
+
+  isBlocked(id: number | undefined): boolean {
+    return id !== undefined && (this.sections.wordFlags[id] & BLOCKED) !== 0;
+  }
+
+  spell(id: number): string {
+    const { wordFlags, spelledWords, spelledStart, spelledText } = this.sections;
+    if (wordFlags[id] & SPELLED_OUT) {
+      const index = lowerBound(spelledWords, id);
+      const units = spelledText.subarray(spelledStart[index], spelledStart[index + 1]);
+      if (spelledWords[index] !== id || units.length === 0 || units.length > LONGEST_SPELLING) throw damaged();
+      return String.fromCharCode(...units);
+    }
+    const letters = this.lettersOf(id);
+    return wordFlags[id] & CAPITALIZED ? capitalize(letters) : letters;
+  }
+
+  private lettersOf(id: number): string {
+    const { nodes, firstWord } = this;
+    let letters = '';
+    for (let node = 0; letters.length <= LONGEST_SPELLING;) {
+      const first = nodes[node] >>> CHILD_SHIFT;
+      node = this.childrenEnd(node) - 1;
+      while (node >= first && firstWord[node] > id) node--;
+      if (node < first && letters) return letters;
+      if (node < first || (nodes[node] & LETTER_MASK) >= ALPHABET.length) break;
+      letters += ALPHABET[nodes[node] & LETTER_MASK];
+    }
+    throw damaged();
+  }
+}

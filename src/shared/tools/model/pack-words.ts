@@ -1,0 +1,68 @@
+import {
+  ALPHABET,
+  APOSTROPHE,
+  BLOCKED,
+  CAPITALIZED,
+  CHILD_SHIFT,
+  COST_SHIFT,
+  letterCostIndex,
+  type Sections,
+  SPELLED_OUT,
+} from '@/shared/suggestions/model/format';
+import { capitalize } from '@/shared/text/words';
+import type { Word } from './choose-words';
+import { storedCost } from './pack-file';
+
+type WordSections = Pick<
+  Sections,
+  'nodes' | 'nodeFirstWord' | 'wordFlags' | 'spelledWords' | 'spelledStart' | 'spelledText' | 'letterCost'
+>;
+
+/** Breadth first, so that a node's children lie together and end where the next node's begin. */
+function packTrie(words: readonly Word[], probability: Float32Array): Pick<Sections, 'nodes' | 'nodeFirstWord'> {
+  const queue = [{ letter: 0, depth: 0, low: 0, high: words.length }];
+  const nodes: number[] = [];
+  for (const { letter, depth, low, high } of queue) {
+    const likeliest = probability.subarray(low, high).reduce((most, chance) => Math.max(most, chance), 0);
+    nodes.push(letter | (storedCost(likeliest) << COST_SHIFT) | (queue.length << CHILD_SHIFT));
+    for (let id = low; id < high;) {
+      const start = id;
+      const next = words[id].key[depth];
+      while (id < high && words[id].key[depth] === next) id++;
+      if (next) queue.push({ letter: ALPHABET.indexOf(next), depth: depth + 1, low: start, high: id });
+    }
+  }
+  return {
+    nodes: Uint32Array.from([...nodes, queue.length << CHILD_SHIFT]),
+    nodeFirstWord: Uint16Array.from(queue, ({ low }) => low),
+  };
+}
+
+/** The odds of a letter after two others, for words that the model does not know. Each word counts once. */
+function packLetters(words: readonly Word[]): Sections['letterCost'] {
+  const counts = new Float64Array(ALPHABET.length ** 3).fill(0.5);
+  for (const { key } of words) {
+    const letters = [APOSTROPHE, APOSTROPHE, ...[...key].map((letter) => ALPHABET.indexOf(letter)), APOSTROPHE];
+    for (let i = 2; i < letters.length; i++) counts[letterCostIndex(letters[i - 2], letters[i - 1], letters[i])]++;
+  }
+  return Uint8Array.from(counts, (count, i) => {
+    const start = i - (i % ALPHABET.length);
+    return storedCost(count / counts.subarray(start, start + ALPHABET.length).reduce((sum, other) => sum + other));
+  });
+}
+
+export function packWords(words: readonly Word[], probability: Float32Array): WordSections {
+  const style = ({ form, key }: Word): number =>
+    form === key ? 0 : form === capitalize(key) ? CAPITALIZED : SPELLED_OUT;
+  const spelled = words.flatMap((word, id) => (style(word) === SPELLED_OUT ? [id] : []));
+  const text = spelled.map((id) => words[id].form).join('');
+  let start = 0;
+  return {
+    ...packTrie(words, probability),
+    wordFlags: Uint8Array.from(words, (word) => style(word) | (word.blocked ? BLOCKED : 0)),
+    spelledWords: Uint16Array.from(spelled),
+    spelledStart: Uint32Array.from([0, ...spelled.map((id) => (start += words[id].form.length))]),
+    spelledText: Uint16Array.from(text, (unit) => unit.charCodeAt(0)),
+    letterCost: packLetters(words),
+  };
+}

@@ -1,0 +1,98 @@
+import type { KeyboardSettings } from '@/shared/settings/settings';
+import type { LetterCenters, Point } from '@/shared/suggestions/types';
+import type { Surroundings } from '../protocol';
+import { type BoardName, isLetter, mirrorTwin } from './key-defs';
+import { panelFor } from './panel';
+import { placeArcs } from './place-arcs';
+import { placePad } from './place-pad';
+import { placeStandard, standardHeight } from './place-standard';
+import type { Placement } from './placement';
+import type { Spot } from './region';
+
+export interface Key extends Placement {
+  center: Point;
+}
+
+/** Under this width there is no room to draw a key. */
+const NARROWEST_PANEL = 160;
+const MOST_CACHED = 16;
+
+/** One board's keys on one panel, for one hand. It never changes, so the same object means the same geometry. */
+export class Board {
+  readonly width: number;
+  readonly height: number;
+  readonly scale: number;
+  readonly side: KeyboardSettings['hand'] | 'both';
+  readonly keys: readonly Key[];
+  /** Empty on a board without letters. */
+  readonly letterCenters: LetterCenters;
+  private readonly corner: Point;
+  private readonly direction: number;
+
+  constructor(
+    readonly name: BoardName,
+    { layoutMode, hand }: KeyboardSettings,
+    surroundings: Surroundings,
+  ) {
+    const { insets } = surroundings;
+    const panel = panelFor(surroundings);
+    const isStandard = layoutMode === 'standard';
+    const keysHeight = isStandard ? standardHeight(panel) : panel.height;
+    this.width = Math.max(0, surroundings.panelWidth) || 0;
+    this.height = keysHeight + insets.bottom;
+    this.scale = isStandard ? 1 : panel.scale;
+    this.side = isStandard ? 'both' : hand;
+    this.direction = this.side === 'right' ? -1 : 1;
+    this.corner = { x: this.side === 'right' ? this.width - insets.right : insets.left, y: keysHeight };
+
+    const place = (): Placement[] => {
+      if (panel.width < NARROWEST_PANEL) return [];
+      if (isStandard) return placeStandard(name, panel);
+      return name === 'numbers' ? placePad(panel) : placeArcs(name, panel);
+    };
+    this.keys = place().map((placement) => ({
+      ...placement,
+      def: this.side === 'left' ? mirrorTwin(placement.def) : placement.def,
+      center: this.pointOf(placement.middle),
+    }));
+    this.letterCenters = this.keys
+      .filter(({ def }) => isLetter(def))
+      .sort((a, b) => a.def.id.charCodeAt(0) - b.def.id.charCodeAt(0))
+      .map(({ center }) => center);
+  }
+
+  pointOf({ u, v }: Spot): Point {
+    return { x: this.corner.x + this.direction * u, y: this.corner.y - v };
+  }
+
+  spotOf({ x, y }: Point): Spot {
+    return { u: this.direction * (x - this.corner.x), v: this.corner.y - y };
+  }
+
+  /** Whether a point is on the panel, or within `margin` of it. */
+  holds({ x, y }: Point, margin: number = 0): boolean {
+    return x >= -margin && x <= this.width + margin && y >= -margin && y <= this.height + margin;
+  }
+}
+
+const cache = new Map<string, Board>();
+
+export function boardFor(name: BoardName, settings: KeyboardSettings, surroundings: Surroundings): Board {
+  const { screen, panelWidth, insets, needsGlobe } = surroundings;
+  const id = [
+    name,
+    settings.layoutMode,
+    settings.hand,
+    screen,
+    panelWidth,
+    insets.left,
+    insets.right,
+    insets.bottom,
+    needsGlobe,
+  ].join();
+  if (!cache.has(id)) {
+    if (cache.size >= MOST_CACHED) cache.clear();
+    cache.set(id, new Board(name, settings, surroundings));
+  }
+  return cache.get(id)!;
+}

@@ -1,0 +1,113 @@
+import { capitalize } from '@/shared/text/words';
+import type { Key } from '../layout/board';
+import { isLetter } from '../layout/key-defs';
+import { iconAt, type IconName } from './icons';
+import { labelAt } from './labels';
+import type { Palette } from './palette';
+import type { KeyFace } from './scene-types';
+import { suggestionFace } from './suggestion-faces';
+import type { View } from './view';
+
+const MODE_NAMES: Record<string, string> = {
+  letters: 'Letters',
+  numbers: 'Numbers',
+  symbols: 'Symbols',
+  nextPage: 'More symbols',
+};
+/** Screen readers skip these when they stand alone, depending on their settings. */
+const MARK_NAMES: Record<string, string> = {
+  '.': 'Full stop',
+  ',': 'Comma',
+  '?': 'Question mark',
+  '!': 'Exclamation mark',
+  "'": 'Apostrophe',
+  '"': 'Quotation mark',
+  ':': 'Colon',
+  ';': 'Semicolon',
+  '-': 'Hyphen',
+};
+
+export function characterOn({ def }: Key, { shift }: View): string {
+  return isLetter(def) && shift !== 'off' ? def.label.toUpperCase() : def.label;
+}
+
+function characterFace(key: Key, view: View, palette: Palette): KeyFace {
+  const { board, settings } = view;
+  const { qwertyRow, id } = key.def;
+  const text = characterOn(key, view);
+  const isAroundDigits = board.name === 'numbers' && board.side !== 'both' && !/[\d.,]/.test(id);
+  const fill =
+    qwertyRow && settings.learningColors
+      ? palette.tints[qwertyRow - 1]
+      : isAroundDigits
+        ? palette.quietKey
+        : palette.key;
+  // Small letters sit low on their line.
+  const center = { x: key.center.x, y: key.center.y - (qwertyRow && text === id ? 1.5 : 0) };
+  const label = labelAt(text, center, 34, (isAroundDigits ? 19 : 23) * board.scale, palette.ink);
+  return { fill, labels: [label], name: MARK_NAMES[id] ?? text, disabled: false };
+}
+
+function restingFace(key: Key, view: View, palette: Palette): KeyFace {
+  const { def, center, inside } = key;
+  const control = { fill: palette.control, labels: [], disabled: false };
+  const drawn = (icon: IconName, name: string): KeyFace => ({
+    ...control,
+    icon: iconAt(icon, center, palette.ink),
+    name,
+  });
+  const written = (text: string, name: string, color: string = palette.ink): KeyFace => ({
+    ...control,
+    labels: [labelAt(text, center, inside.far - inside.near - 2, 15, color)],
+    name,
+  });
+
+  switch (def.kind) {
+    case 'space':
+      return { ...written(def.label, 'Space', palette.quietInk), fill: palette.key };
+    case 'backspace':
+      return drawn('backspace', 'Delete');
+    case 'shift': {
+      if (view.shift === 'off') return drawn('shift', 'Shift');
+      const isLocked = view.shift === 'locked';
+      const icon = iconAt(isLocked ? 'capsLock' : 'shift', center, palette.accent, { filled: true });
+      return { ...control, fill: palette.key, icon, name: isLocked ? 'Caps lock, on' : 'Shift, on' };
+    }
+    case 'return': {
+      const { returnKey } = view.traits;
+      const disabled = view.isReturnDisabled;
+      const name = returnKey === 'default' ? 'Return' : capitalize(returnKey);
+      const face =
+        returnKey === 'default'
+          ? drawn('return', name)
+          : written(returnKey, name, disabled ? palette.quietInk : palette.ink);
+      return disabled ? { ...face, fill: palette.empty, disabled } : face;
+    }
+    case 'mode':
+      return written(def.label || (view.board.name === 'symbols1' ? '1/2' : '2/2'), MODE_NAMES[def.id]);
+    case 'mirror':
+      return drawn('mirror', `Switch to the ${view.settings.hand === 'right' ? 'left' : 'right'} hand`);
+    case 'layoutSwitch':
+      return view.board.side === 'both' ? drawn('fan', 'One-thumb layout') : drawn('qwerty', 'Standard layout');
+    case 'emoji':
+      return drawn('emoji', 'Emoji or next keyboard');
+    case 'globe':
+      return drawn('globe', 'Next keyboard');
+    default:
+      return characterFace(key, view, palette);
+  }
+}
+
+export function faceOf(key: Key, view: View, palette: Palette, isPressed: boolean): KeyFace {
+  if (key.def.slot !== undefined) return suggestionFace(key, view, palette, isPressed);
+  const face = restingFace(key, view, palette);
+  return isPressed && !face.disabled ? { ...face, fill: palette.pressed } : face;
+}
+
+/** What a key's face depends on, apart from the board, the palette and being pressed. */
+export function faceState({ def }: Key, view: View): unknown {
+  if (def.slot !== undefined) return view.slots[def.slot]?.text;
+  if (def.qwertyRow) return view.shift === 'off';
+  if (def.kind === 'shift') return view.shift;
+  return def.kind === 'return' ? view.traits.returnKey + view.isReturnDisabled : undefined;
+}

@@ -1,0 +1,49 @@
+import type { Board, Key } from '../layout/board';
+import type { KeyKind } from '../layout/key-defs';
+import { outlineOf } from '../layout/region';
+import type { KeyShape, Polyline, Rect } from './scene-types';
+
+export const CORNER_RADIUS = 7;
+/** Half of the gap between two keys. */
+const MARGIN = 2;
+const BUTTONS: Partial<Record<KeyKind, KeyShape['button']>> = {
+  emoji: 'system',
+  globe: 'system',
+  layoutSwitch: 'timed',
+};
+
+/** To a tenth of a point, which keeps messages short. */
+export function rounded(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+export function frameOf(board: Board, { inside }: Key): Rect {
+  const a = board.pointOf({ u: inside.near, v: inside.high });
+  const b = board.pointOf({ u: inside.far, v: inside.low });
+  return {
+    x: rounded(Math.min(a.x, b.x)),
+    y: rounded(a.y),
+    width: rounded(Math.abs(a.x - b.x)),
+    height: rounded(b.y - a.y),
+  };
+}
+
+function shapeOf(board: Board, key: Key): KeyShape {
+  const outline: Polyline = [];
+  for (const spot of outlineOf(key.region, MARGIN + CORNER_RADIUS)) {
+    const { x, y } = board.pointOf(spot);
+    outline.push(rounded(x), rounded(y));
+  }
+  return { id: key.def.id, outline, frame: frameOf(board, key), button: BUTTONS[key.def.kind] };
+}
+
+const shapes = new WeakMap<Board, KeyShape[]>();
+
+export function shapesOf(board: Board): KeyShape[] {
+  if (!shapes.has(board))
+    shapes.set(
+      board,
+      board.keys.map((key) => shapeOf(board, key)),
+    );
+  return shapes.get(board)!;
+}

@@ -1,0 +1,90 @@
+import { type ArcPlan, RADIANS, type Sector, sectorMiddle, sectorsOf } from '@/shared/keyboard/layout/arc-plan';
+import { CLAIM_ON_COSTLY } from '@/shared/keyboard/touch/claims';
+import { THUMB_SPREAD } from '@/shared/suggestions/types';
+import { KEYS, LETTERS, MARKS, SHORTCUTS, type TapCounts } from './tap-counts';
+
+const N = KEYS.length;
+const INDEX = new Map(KEYS.map((name, i) => [name, i]));
+
+/** Per tap on a full-width QWERTY: points from the corner, points moved, and Fitts bits. Each counts as 1. */
+const QWERTY = { reach: 240, travel: 140, bits: 2 };
+/** Reach is what this keyboard is for. */
+const REACH_WEIGHT = 2;
+/** Within this radius the thumb is cramped, and a key counts as being that much further out. */
+const CRAMPED = 65;
+/** The share of typing that is done without looking at the rail. */
+const BY_LETTERS = 0.6;
+/** In taps on QWERTY: a wrong character, and a slip that deletes, picks or changes the board. */
+const SLIP = 2;
+const COSTLY_SLIP = 10;
+/** Return may send the message. */
+const STRAY_RETURN = 200;
+/** From a key's centre to its edge, roughly. */
+const HALF_KEY = 21;
+/** Keys whose centres are further apart than this are not neighbours. */
+const FARTHEST_SLIP = 110;
+
+/** The normal distribution's share below `points`, by its logistic approximation. */
+const below = (points: number): number => 1 / (1 + Math.exp((-1.702 * points) / THUMB_SPREAD));
+
+/** The sectors in the order of `KEYS`. */
+export function placeKeys(plan: ArcPlan): Sector[] {
+  const sectors = new Array<Sector>(N);
+  for (const ring of plan) for (const sector of sectorsOf(ring)) sectors[INDEX.get(sector.name)!] = sector;
+  return sectors;
+}
+
+/** What it costs when a tap meant for one key lands on another, allowing for what touch resolution saves. */
+function slipCosts({ claims }: TapCounts): Float64Array {
+  const stillWrong = (claim: number): number => below(claim - HALF_KEY) / below(-HALF_KEY);
+  return Float64Array.from({ length: N * N }, (_, pair) => {
+    const [meant, hit] = [Math.floor(pair / N), pair % N];
+    const isLetter = meant < LETTERS.length;
+    if (isLetter && hit < LETTERS.length) {
+      const samples = claims[meant * LETTERS.length + hit];
+      return SLIP * (samples.reduce((sum, claim) => sum + stillWrong(claim), 1) / (samples.length + 1));
+    }
+    if (hit < LETTERS.length || KEYS[hit] === 'space' || MARKS.includes(KEYS[hit])) return SLIP;
+    if (KEYS[hit] === 'return') return STRAY_RETURN * (isLetter ? stillWrong(-CLAIM_ON_COSTLY) : 1);
+    if (isLetter) return COSTLY_SLIP * stillWrong(-CLAIM_ON_COSTLY);
+    return SHORTCUTS.includes(KEYS[meant]) && SHORTCUTS.includes(KEYS[hit]) ? SLIP : COSTLY_SLIP / 2;
+  });
+}
+
+/** A function that gives the mean effort of a tap, slips included. QWERTY without slips would score about 1. */
+export function effortMeasure(counts: TapCounts): (sectors: readonly Sector[]) => number {
+  const pairs = counts.byLetters.map((share, i) => BY_LETTERS * share + (1 - BY_LETTERS) * counts.byShortcuts[i]);
+  const shares = KEYS.map((_, to) => KEYS.reduce((sum, _name, from) => sum + pairs[from * N + to], 0));
+  const slipCost = slipCosts(counts);
+
+  return (sectors) => {
+    const middles = sectors.map(sectorMiddle);
+    const xs = middles.map(({ angle, radius }) => radius * Math.cos(angle * RADIANS));
+    const ys = middles.map(({ angle, radius }) => radius * Math.sin(angle * RADIANS));
+    let [reach, travel, bits, slips] = [0, 0, 0, 0];
+    for (let key = 0; key < N; key++) {
+      const { inner, outer, from, to } = sectors[key];
+      const { angle, radius } = middles[key];
+      const width = Math.min(
+        2 * (outer - radius),
+        inner ? 2 * radius * Math.sin(((to - from) / 2) * RADIANS) : Infinity,
+      );
+      // A tap past the screen's edge lands on the key at that edge.
+      const along = (edge: number): number =>
+        edge <= 0 ? 0 : edge >= 90 ? 1 : below((edge - angle) * RADIANS * radius);
+      reach += shares[key] * (radius < CRAMPED ? CRAMPED + 3 * (CRAMPED - radius) : radius);
+      for (let other = 0; other < N; other++) {
+        if (other === key) continue;
+        const distance = Math.sqrt((xs[key] - xs[other]) ** 2 + (ys[key] - ys[other]) ** 2);
+        travel += pairs[other * N + key] * distance;
+        bits += pairs[other * N + key] * Math.log2(distance / width + 1);
+        const hit = sectors[other];
+        if (hit.inner > outer || hit.outer < inner || distance > FARTHEST_SLIP) continue;
+        const chance = (below(hit.outer - radius) - below(hit.inner - radius)) * (along(hit.to) - along(hit.from));
+        slips += shares[key] * chance * slipCost[key * N + other];
+      }
+    }
+    const movement = (REACH_WEIGHT * reach) / QWERTY.reach + travel / QWERTY.travel + bits / QWERTY.bits;
+    return movement / (REACH_WEIGHT + 2) + slips / 4;
+  };
+}

@@ -1,0 +1,37 @@
+import { fitsLandscape, LANDSCAPE_HEIGHT, LEAST_KEY, RADIANS, type Sector } from '@/shared/keyboard/layout/arc-plan';
+import { leastOuter, leastSweep } from './design';
+import { KEYS, LETTERS, SHORTCUTS } from './tap-counts';
+
+const SCREEN_WIDTH = 375;
+/** Beyond this the far controls have no room beside the arcs. */
+const LARGEST_RADIUS = 314;
+/** At its middle, where the word is: enough for "tomorrow" and its number at full size. */
+const LEAST_SLOT_WIDTH = 106;
+const SHORTCUT_AREA = 1.22;
+/** Landscape has room for this many controls in a sixth ring. */
+const MOST_MOVED = 3;
+
+const area = ({ inner, outer, from, to }: Sector): number => ((to - from) * RADIANS * (outer ** 2 - inner ** 2)) / 2;
+const excess = (value: number): number => Math.max(0, value);
+
+/** By how many points, in all, keys in the order of `KEYS` break the layout rules. Zero when they hold. */
+export function breaches(sectors: readonly Sector[]): number {
+  const radius = Math.max(...sectors.map(({ outer }) => outer));
+  const letterAreas = Float64Array.from(LETTERS, (_, i) => area(sectors[i])).sort();
+  let total = excess(radius - LARGEST_RADIUS);
+  let moved = 0;
+  sectors.forEach((sector, key) => {
+    const { inner, outer, from, to } = sector;
+    if (inner > 0)
+      total += excess(leastOuter(inner) - outer - 1e-9) + excess(leastSweep(inner) - (to - from)) * RADIANS * inner;
+    if (!fitsLandscape(sector)) {
+      const mayMove = key >= LETTERS.length + SHORTCUTS.length && outer === radius && ++moved <= MOST_MOVED;
+      if (!mayMove) total += Math.min(LEAST_KEY, outer * Math.sin(to * RADIANS) - LANDSCAPE_HEIGHT) / 4;
+    }
+    if (SHORTCUTS.includes(KEYS[key])) {
+      total += excess(SHORTCUT_AREA * letterAreas[LETTERS.length / 2] - area(sector)) / LEAST_KEY;
+      total += excess(LEAST_SLOT_WIDTH - SCREEN_WIDTH + Math.sqrt(radius ** 2 - ((inner + outer) / 2) ** 2));
+    }
+  });
+  return total;
+}

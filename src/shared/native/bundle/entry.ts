@@ -1,0 +1,24 @@
+// The extension's bundle. These functions become the global `Engine`, and all that crosses to the host is JSON.
+import { Extension } from './extension';
+import { type InspectedKeys, type InspectedState, keysIn, stateIn } from './inspect';
+
+let extension: Extension;
+
+/** Call once, before anything else. Null stands for a model that could not be mapped. */
+export function start(model: Uint8Array | null): void {
+  extension = new Extension(model ?? new Uint8Array(0));
+}
+
+/** Takes a `Message` and gives a `Reply`. */
+export function handle(message: string): string {
+  return JSON.stringify(extension.handle(JSON.parse(message)));
+}
+
+/** For the driver, while the keyboard is open. */
+export function inspectState(): InspectedState {
+  return stateIn(extension.engine.view!);
+}
+
+export function inspectKeys(): InspectedKeys {
+  return keysIn(extension.engine.view!);
+}

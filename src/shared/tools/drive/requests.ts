@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import { RETURN_KEYS } from '@/shared/keyboard/protocol';
+import { HANDS, LAYOUT_MODES } from '@/shared/settings/settings';
+
+const A_DAY_MS = 86_400_000;
+
+const Finite = v.pipe(v.number(), v.finite());
+const Length = v.pipe(Finite, v.minValue(0));
+const Place = v.strictTuple([Finite, Finite]);
+const Words = v.array(v.string());
+const some = <Entries extends v.ObjectEntries>(entries: Entries) => v.partial(v.strictObject(entries));
+
+const TEXT = { before: v.string(), selected: v.string(), after: v.string() };
+const SURROUNDINGS = {
+  screen: v.strictTuple([Length, Length]),
+  panelWidth: Length,
+  insets: v.strictObject({ left: Length, right: Length, bottom: Length }),
+  dark: v.boolean(),
+  needsGlobe: v.boolean(),
+};
+
+const Open = some({
+  ...SURROUNDINGS,
+  settings: some({
+    layoutMode: v.picklist(LAYOUT_MODES),
+    hand: v.picklist(HANDS),
+    learningColors: v.boolean(),
+    keySound: v.boolean(),
+    schemaVersion: v.literal(1),
+  }),
+  field: some({
+    ...TEXT,
+    keyboardType: v.picklist(['default', 'email', 'url', 'number']),
+    autocapitalization: v.picklist(['sentences', 'words', 'characters', 'none']),
+    secure: v.boolean(),
+    corrects: v.boolean(),
+    returnKey: v.picklist(RETURN_KEYS),
+    returnNeedsText: v.boolean(),
+  }),
+  lexicon: v.array(v.object({ input: v.string(), text: v.string() })),
+  checker: v.nullable(some({ completions: Words, guesses: Words })),
+});
+
+const Request = some({
+  open: Open,
+  resize: some(SURROUNDINGS),
+  edit: some(TEXT),
+  down: Place,
+  move: Place,
+  up: Place,
+  cancel: Place,
+  id: Finite,
+  activate: v.string(),
+  wait: v.pipe(Length, v.maxValue(A_DAY_MS)),
+  keys: v.boolean(),
+});
+
+export type DriveRequest = v.InferOutput<typeof Request>;
+
+/** Throws an error that says what is wrong with the line. */
+export function parseRequest(line: string): DriveRequest {
+  const result = v.safeParse(Request, JSON.parse(line), { abortEarly: true });
+  if (!result.success) throw new Error(`${v.getDotPath(result.issues[0]) ?? 'request'}: ${result.issues[0].message}`);
+  const actions = Object.keys(result.output).filter((name) => name !== 'id' && name !== 'keys');
+  if (actions.length > 1) throw new Error(`One request cannot hold both ${actions.join(' and ')}.`);
+  if (actions.length === 0 && !result.output.keys) throw new Error('The request asks for nothing.');
+  return result.output;
+}

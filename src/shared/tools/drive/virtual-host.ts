@@ -1,0 +1,122 @@
+import { applyEdit, EMPTY_FIELD, type FieldText, reportOf } from '@/shared/keyboard/editing/field-text';
+import {
+  DEFAULT_TRAITS,
+  type Edit,
+  type FieldTraits,
+  type Reply,
+  type Surroundings,
+  type TextReport,
+  type TouchPhase,
+} from '@/shared/keyboard/protocol';
+import type { ExtensionEvent, ExtensionRequest, StoredSettings } from '@/shared/native/bundle/extension';
+import type { InspectedKeys, InspectedState, Pair } from '@/shared/native/bundle/inspect';
+import { DEFAULT_RECORD } from '@/shared/settings/record';
+import type { KeyboardSettings } from '@/shared/settings/settings';
+import type { CheckerAnswer, LexiconEntry } from '@/shared/suggestions/types';
+
+export type Bundle = typeof import('@/shared/native/bundle/entry');
+
+export interface OpenOptions extends Partial<Surroundings> {
+  settings?: Partial<KeyboardSettings>;
+  field?: Partial<FieldText & FieldTraits>;
+  lexicon?: LexiconEntry[];
+  /** What the system checker answers. With null it never does. */
+  checker?: Partial<CheckerAnswer> | null;
+}
+
+function surroundingsOf(options: Partial<Surroundings>): Surroundings {
+  const {
+    screen = [375, 812],
+    panelWidth = screen[0],
+    insets = { left: 0, right: 0, bottom: 0 },
+    dark = false,
+    needsGlobe = false,
+  } = options;
+  return { screen, panelWidth, insets, dark, needsGlobe };
+}
+
+/** Plays the extension's part for the bundle, with a text field in memory and a clock that moves only when told. */
+export class VirtualHost {
+  field: FieldText = EMPTY_FIELD;
+  /** What the engine has asked for that only a real system can do. */
+  requests: ExtensionRequest[] = [];
+  protected time = 0;
+  protected traits: FieldTraits = DEFAULT_TRAITS;
+  protected stored: StoredSettings = { shared: null, own: null };
+  private options: OpenOptions = {};
+  private wakeAt: number | null = null;
+
+  constructor(private readonly bundle: Bundle) {}
+
+  get state(): FieldText & InspectedState {
+    return { ...this.field, ...this.bundle.inspectState() };
+  }
+
+  get keys(): InspectedKeys {
+    return this.bundle.inspectKeys();
+  }
+
+  open(options: OpenOptions = {}): void {
+    const { before = '', selected = '', after = '', ...traits } = options.field ?? {};
+    const hadLexicon = this.options.lexicon !== undefined;
+    this.options = options;
+    this.field = { before, selected, after };
+    this.traits = { ...DEFAULT_TRAITS, ...traits };
+    this.stored = { shared: JSON.stringify({ ...DEFAULT_RECORD, ...options.settings }), own: null };
+    this.requests = [];
+    this.send({ type: 'open', surroundings: surroundingsOf(options), traits: this.traits, stored: this.stored });
+    if (options.lexicon || hadLexicon) this.send({ type: 'lexicon', entries: options.lexicon ?? [] });
+  }
+
+  resize(change: Partial<Surroundings>): void {
+    this.options = { ...this.options, panelWidth: undefined, ...change };
+    this.send({ type: 'surroundings', surroundings: surroundingsOf(this.options) });
+  }
+
+  touch(phase: TouchPhase, [x, y]: Pair, id: number = 0): void {
+    this.send({ type: 'touch', phase, id, x, y });
+    this.wait(0);
+  }
+
+  /** The host's app changes the text or the cursor. */
+  edit(field: Partial<FieldText>): void {
+    this.field = { ...EMPTY_FIELD, ...field };
+    this.send({ type: 'fieldChanged', traits: this.traits, settled: true });
+  }
+
+  wait(ms: number): void {
+    const end = this.time + ms;
+    while (this.wakeAt !== null && this.wakeAt <= end) {
+      this.time = Math.max(this.time, this.wakeAt);
+      this.send({ type: 'wake' });
+    }
+    this.time = end;
+  }
+
+  send(event: ExtensionEvent): Reply<ExtensionRequest> {
+    const reply: Reply<ExtensionRequest> = JSON.parse(
+      this.bundle.handle(JSON.stringify({ time: this.time, text: this.report(), event })),
+    );
+    this.wakeAt = reply.wakeAt;
+    for (const edit of reply.edits) this.apply(edit);
+    for (const request of reply.requests) this.serve(request);
+    return reply;
+  }
+
+  protected report(): TextReport {
+    return reportOf(this.field);
+  }
+
+  protected apply(edit: Edit): void {
+    this.field = applyEdit(this.field, edit);
+  }
+
+  protected serve(request: ExtensionRequest): void {
+    const { checker } = this.options;
+    if (request.type === 'readSettings') this.send({ type: 'stored', stored: this.stored });
+    else if (request.type === 'writeOwn') this.stored = { ...this.stored, own: request.text };
+    else if (request.type !== 'announce') this.requests.push(request);
+    if (request.type === 'check' && checker !== null)
+      this.send({ type: 'checked', id: request.id, completions: [], guesses: [], ...checker });
+  }
+}

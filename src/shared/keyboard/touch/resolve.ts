@@ -2,7 +2,7 @@ import type { Point } from '@/shared/suggestions/types';
 import type { Board, Key } from '../layout/board';
 import { isLetter } from '../layout/key-defs';
 import { distanceTo, polar } from '../layout/region';
-import { CLAIM_ON_COSTLY, claimByOdds, DEEPEST_CLAIM } from './claims';
+import { CLAIM_ON_COSTLY, claimByOdds, DEEPEST_CLAIM, pastMidline } from './claims';
 
 /** The chance that a letter, space or suggestion is wanted next. Undefined when the model cannot say. */
 export type ChanceOf = (key: Key) => number | undefined;
@@ -14,17 +14,25 @@ const WIDEST_GAP = 48;
 /** A stray pick replaces the word, which is worse than a stray letter, so a shortcut's odds count for less. */
 const STRAY_PICK = 6;
 
+/** Punctuation is rarer than the letters and shortcuts around it. */
+const CLAIM_ON_MARK = 5;
+
 const types = ({ def }: Key): boolean => isLetter(def) || def.kind === 'space';
 const picks = ({ def }: Key): boolean => def.slot !== undefined;
 
-/** How far into the touched key a neighbour takes touches. */
-function claim(neighbour: Key, touched: Key, chanceOf: ChanceOf): number {
-  const isModelled = (key: Key): boolean => types(key) || picks(key);
-  if (!isModelled(neighbour) || (picks(neighbour) && types(touched))) return 0;
-  if (!isModelled(touched)) return types(neighbour) && touched.def.kind !== 'char' ? CLAIM_ON_COSTLY : 0;
+const isModelled = (key: Key): boolean => types(key) || picks(key);
+const away = ({ center }: Key, { x, y }: Point): number => Math.hypot(x - center.x, y - center.y);
+
+/** By how many points a neighbour that is `distance` from the touch wins it from the touched key. */
+function lead(neighbour: Key, touched: Key, point: Point, distance: number, chanceOf: ChanceOf): number {
+  if (!isModelled(neighbour)) return 0;
+  if (!isModelled(touched)) return chanceOf(neighbour) === 0 ? 0 : (touched.def.kind === 'char' ? CLAIM_ON_MARK : CLAIM_ON_COSTLY) - distance;
   const [mine, theirs] = [chanceOf(neighbour), chanceOf(touched)];
   if (mine === undefined || theirs === undefined) return 0;
-  return claimByOdds(types(neighbour) && picks(touched) ? mine * STRAY_PICK : mine, theirs);
+  const claim = claimByOdds(picks(neighbour) ? mine / STRAY_PICK : mine, picks(touched) ? theirs / STRAY_PICK : theirs);
+  // A thumb aims at a letter's centre, but anywhere along a wide key.
+  const bothLetters = isLetter(neighbour.def) && isLetter(touched.def);
+  return claim - (bothLetters ? pastMidline(away(neighbour, point), away(touched, point)) : distance);
 }
 
 /** The key that a touch was most likely meant for. */
@@ -34,15 +42,15 @@ export function resolveTouch(board: Board, point: Point, chanceOf: ChanceOf): Ke
   const nearest = Math.min(...distances);
   if (!(nearest <= WIDEST_GAP)) return undefined;
   const touched = board.keys[distances.indexOf(nearest)];
-  if (Math.hypot(point.x - touched.center.x, point.y - touched.center.y) <= ANCHOR + 1e-6) return touched;
+  if (away(touched, point) <= ANCHOR + 1e-6) return touched;
 
   let winner = touched;
-  let lead = 0;
+  let best = 0;
   board.keys.forEach((key, i) => {
     const distance = distances[i] - nearest;
     if (key === touched || distance >= DEEPEST_CLAIM) return;
-    const margin = claim(key, touched, chanceOf) - distance;
-    if (margin > lead) [winner, lead] = [key, margin];
+    const margin = lead(key, touched, point, distance, chanceOf);
+    if (margin > best) [winner, best] = [key, margin];
   });
   return winner;
 }

@@ -1,5 +1,5 @@
 import { type ArcPlan, RADIANS, type Sector, sectorMiddle, sectorsOf } from '@/shared/keyboard/layout/arc-plan';
-import { CLAIM_ON_COSTLY } from '@/shared/keyboard/touch/claims';
+import { CLAIM_ON_COSTLY, KEY_PITCH } from '@/shared/keyboard/touch/claims';
 import { THUMB_SPREAD } from '@/shared/suggestions/types';
 import { KEYS, LETTERS, MARKS, SHORTCUTS, type TapCounts } from './tap-counts';
 
@@ -16,11 +16,12 @@ const CRAMPED = 65;
 const BY_LETTERS = 0.6;
 /** In taps on QWERTY: a wrong character, and a slip that deletes, picks or changes the board. */
 const SLIP = 2;
+const SLIP_WEIGHT = 0.8;
 const COSTLY_SLIP = 10;
+const MISSED_PICK = 3;
 /** Return may send the message. */
 const STRAY_RETURN = 200;
-/** From a key's centre to its edge, roughly. */
-const HALF_KEY = 21;
+const HALF_KEY = KEY_PITCH / 2;
 /** Keys whose centres are further apart than this are not neighbours. */
 const FARTHEST_SLIP = 110;
 
@@ -44,10 +45,11 @@ function slipCosts({ claims }: TapCounts): Float64Array {
       const samples = claims[meant * LETTERS.length + hit];
       return SLIP * (samples.reduce((sum, claim) => sum + stillWrong(claim), 1) / (samples.length + 1));
     }
+    if (SHORTCUTS.includes(KEYS[meant])) return MISSED_PICK;
     if (hit < LETTERS.length || KEYS[hit] === 'space' || MARKS.includes(KEYS[hit])) return SLIP;
     if (KEYS[hit] === 'return') return STRAY_RETURN * (isLetter ? stillWrong(-CLAIM_ON_COSTLY) : 1);
     if (isLetter) return COSTLY_SLIP * stillWrong(-CLAIM_ON_COSTLY);
-    return SHORTCUTS.includes(KEYS[meant]) && SHORTCUTS.includes(KEYS[hit]) ? SLIP : COSTLY_SLIP / 2;
+    return COSTLY_SLIP / 2;
   });
 }
 
@@ -85,6 +87,6 @@ export function effortMeasure(counts: TapCounts): (sectors: readonly Sector[]) =
       }
     }
     const movement = (REACH_WEIGHT * reach) / QWERTY.reach + travel / QWERTY.travel + bits / QWERTY.bits;
-    return movement / (REACH_WEIGHT + 2) + slips / 4;
+    return movement / (REACH_WEIGHT + 2) + slips * SLIP_WEIGHT;
   };
 }

@@ -1,6 +1,6 @@
 import { fitsLandscape, LANDSCAPE_HEIGHT, LEAST_KEY, RADIANS, type Sector } from '@/shared/keyboard/layout/arc-plan';
 import { leastOuter, leastSweep } from './design';
-import { KEYS, LETTERS, SHORTCUTS } from './tap-counts';
+import { KEYS, LETTERS, MARKS, SHORTCUTS } from './tap-counts';
 
 const SCREEN_WIDTH = 375;
 /** Beyond this the far controls have no room beside the arcs. */
@@ -11,8 +11,16 @@ const SHORTCUT_AREA = 1.22;
 /** Landscape has room for this many controls in a sixth ring. */
 const MOST_MOVED = 3;
 
+/** For a character in the cramped corner, or a control between two letters. */
+const UNTIDY = 3;
+
 const area = ({ inner, outer, from, to }: Sector): number => ((to - from) * RADIANS * (outer ** 2 - inner ** 2)) / 2;
 const excess = (value: number): number => Math.max(0, value);
+
+function splitsLetters({ inner, from }: Sector, sectors: readonly Sector[]): boolean {
+  const row = sectors.filter((other, key) => key < LETTERS.length && other.inner === inner);
+  return row.some((letter) => letter.from < from) && row.some((letter) => letter.from > from);
+}
 
 /** By how many points, in all, keys in the order of `KEYS` break the layout rules. Zero when they hold. */
 export function breaches(sectors: readonly Sector[]): number {
@@ -28,6 +36,8 @@ export function breaches(sectors: readonly Sector[]): number {
       const mayMove = key >= LETTERS.length + SHORTCUTS.length && outer === radius && ++moved <= MOST_MOVED;
       if (!mayMove) total += Math.min(LEAST_KEY, outer * Math.sin(to * RADIANS) - LANDSCAPE_HEIGHT) / 4;
     }
+    if (inner === 0 && MARKS.includes(KEYS[key])) total += UNTIDY;
+    if (key >= LETTERS.length && splitsLetters(sector, sectors)) total += UNTIDY;
     if (SHORTCUTS.includes(KEYS[key])) {
       total += excess(SHORTCUT_AREA * letterAreas[LETTERS.length / 2] - area(sector)) / LEAST_KEY;
       total += excess(LEAST_SLOT_WIDTH - SCREEN_WIDTH + Math.sqrt(radius ** 2 - ((inner + outer) / 2) ** 2));

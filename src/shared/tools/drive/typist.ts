@@ -1,0 +1,64 @@
+import type { InspectedKey, Pair } from '@/shared/native/bundle/inspect';
+import type { OpenOptions, VirtualHost } from './virtual-host';
+
+const PRESS_MS = 50;
+const BETWEEN_TAPS_MS = 80;
+/** Tapping these in turn, where the board has them, passes through every board. */
+const TOUR = ['letters', 'numbers', 'symbols', 'nextPage', 'nextPage'];
+const NAMES: Record<string, string> = { ' ': 'space', '\n': 'return', '’': "'" };
+
+/** Types by touch, as a person would: it finds a key by looking, and changes boards to reach it. */
+export class Typist {
+  taps = 0;
+  private seen = new Map<string, InspectedKey[]>();
+  private view = '';
+
+  constructor(readonly host: VirtualHost) {}
+
+  open(options: OpenOptions = {}): void {
+    this.view = JSON.stringify([options.screen, options.panelWidth, options.insets, options.needsGlobe]);
+    this.host.open(options);
+  }
+
+  /** On the board that is showing. */
+  find(name: string): InspectedKey | undefined {
+    const { board, settings } = this.host.state;
+    const id = this.view + board + settings.hand + settings.layoutMode;
+    if (!this.seen.has(id)) this.seen.set(id, this.host.keys.keys);
+    return this.seen.get(id)!.find((key) => key.name === name);
+  }
+
+  /** Takes a key's name or the character that it types. */
+  reach(nameOrCharacter: string): InspectedKey {
+    const name = NAMES[nameOrCharacter] ?? nameOrCharacter;
+    for (const step of TOUR) {
+      const boardKey = this.find(name) ? undefined : this.find(step);
+      if (boardKey) this.tapAt(boardKey.center);
+    }
+    const key = this.find(name);
+    if (!key) throw new Error(`No board has the key ${name}.`);
+    return key;
+  }
+
+  tapAt(point: Pair, holdMs: number = PRESS_MS): void {
+    this.taps++;
+    this.host.touch('down', point);
+    this.host.wait(holdMs);
+    this.host.touch('up', point);
+    this.host.wait(BETWEEN_TAPS_MS);
+  }
+
+  press(name: string, holdMs?: number): void {
+    this.tapAt(this.reach(name).center, holdMs);
+  }
+
+  /** Taps each character's key, and never shift. */
+  type(text: string): void {
+    for (const character of text) this.press(character);
+  }
+
+  /** The key that picks a slot: its shortcut, or in Standard the slot itself. */
+  pickKey(slot: number): string {
+    return `${this.host.state.settings.layoutMode === 'standard' ? 'slot' : 'shortcut'}${slot}`;
+  }
+}

@@ -1,0 +1,44 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+// The one place for the app's identity. The keyboard's bundle id and the App Group follow from it.
+const BUNDLE_ID = process.env.BUNDLE_ID ?? 'com.example.onehandkeyboard';
+const APP_GROUP = `group.${BUNDLE_ID}`;
+const TEAM_ID = process.env.APPLE_TEAM_ID;
+
+const config: ExpoConfig = {
+  name: 'One Hand Keyboard',
+  slug: 'one-hand-keyboard',
+  scheme: 'onehandkeyboard',
+  version,
+  icon: './src/shared/ui/assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    appleTeamId: TEAM_ID,
+    deploymentTarget: '16.4',
+    supportsTablet: true,
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    infoPlist: { AppGroup: APP_GROUP, ITSAppUsesNonExemptEncryption: false },
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyTrackingDomains: [], NSPrivacyCollectedDataTypes: [] },
+  },
+  android: {
+    package: BUNDLE_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './src/shared/ui/assets/icon.png', backgroundColor: '#521441' },
+    // Expo's template and modules ask for these. The click uses the view's own haptics, which need none.
+    blockedPermissions: ['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './src/shared/ui/assets/icon.png' },
+  plugins: [
+    'expo-router',
+    'expo-status-bar',
+    'expo-asset',
+    './src/shared/native/with-keyboard-files.cjs',
+    ['@bacons/apple-targets', { root: './src/shared/native' }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { AppTabs as default } from '@/pages/tabs/app-tabs';

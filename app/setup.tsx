@@ -1,0 +1,1 @@
+export { SetupScreen as default } from '@/pages/setup/setup-screen';

@@ -1,0 +1,38 @@
+export interface PracticeSentence {
+  id: number;
+  text: string;
+}
+
+/** Everyday messages. Between them they use every letter, and the marks and digits that messages need. */
+export const SENTENCES: readonly PracticeSentence[] = [
+  'I will be there in ten minutes.',
+  'Can you call me when you get home?',
+  'The train is late again, start without me.',
+  'Thanks for the help today!',
+  'We need milk, eggs and a loaf of bread.',
+  'Let me know what time works for you.',
+  'The baby is finally asleep on my arm.',
+  'Is it too late to order a pizza?',
+  'I left the keys under the blue pot.',
+  'Happy birthday, have a wonderful day!',
+  'Shall we meet at 7 by the station?',
+  'Quick question about the next invoice.',
+  'Just taking the dog round the park.',
+  "Sorry, I can't talk right now.",
+  'That sounds like a very good plan.',
+  'Do you want anything from the shop?',
+  'My cast comes off in six weeks.',
+  'Bring a jacket, it is freezing out here.',
+  "I'm on the bus with one hand free.",
+  'Save me a seat near the window.',
+  'How did the exam go this morning?',
+  'The parcel should arrive on Friday.',
+  'We quite enjoyed the jazz last night.',
+  'See you tomorrow, sleep well.',
+].map((text, id) => ({ id, text }));
+
+/** Any sentence but the last one. `chance` is in [0, 1). */
+export function sentenceAfter(lastId: number, chance: number): PracticeSentence {
+  const others = SENTENCES.filter(({ id }) => id !== lastId);
+  return others[Math.floor(chance * others.length)];
+}

@@ -1,0 +1,53 @@
+import { createRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { applyEdit, bounded, EMPTY_FIELD, type FieldText } from '@/shared/keyboard/editing/field-text';
+import type { Edit } from '@/shared/keyboard/protocol';
+import type { PracticeField } from './practice-field';
+
+function textOf({ value, selectionStart, selectionEnd }: HTMLTextAreaElement): FieldText {
+  return { before: value.slice(0, selectionStart), selected: value.slice(selectionStart, selectionEnd), after: value.slice(selectionEnd) };
+}
+
+function carryOut(area: HTMLTextAreaElement, edit: Edit): void {
+  // Unlike setting the value, these commands lay out only what changed, scroll to the cursor, and can be undone.
+  if (edit.type === 'insert') return void document.execCommand('insertText', false, edit.text);
+  const cursor = applyEdit(textOf(area), edit).before.length;
+  if (edit.type === 'move') return area.setSelectionRange(cursor, cursor);
+  if (cursor === area.selectionEnd) return;
+  area.setSelectionRange(cursor, area.selectionEnd);
+  document.execCommand('delete');
+}
+
+function createField(): PracticeField {
+  const ref = createRef<TextInput>();
+  const element = (): HTMLTextAreaElement | null => ref.current as unknown as HTMLTextAreaElement | null;
+  let isApplying = false;
+  const field: PracticeField['field'] = {
+    read: () => (element() ? bounded(textOf(element()!)) : EMPTY_FIELD),
+    apply(edits) {
+      isApplying = true;
+      element()!.focus();
+      for (const edit of edits) carryOut(element()!, edit);
+      isApplying = false;
+    },
+    watch(onChange) {
+      const stop = new AbortController();
+      for (const type of ['input', 'selectionchange']) {
+        document.addEventListener(type, () => isApplying || onChange(), { signal: stop.signal });
+      }
+      return () => stop.abort();
+    },
+    clear() {
+      element()!.focus();
+      element()!.select();
+      document.execCommand('delete');
+    },
+  };
+  // A browser's spell checker may send the text away.
+  return { field, props: { ref, spellCheck: false, autoCorrect: false } };
+}
+
+/** In a browser the text area holds the text, so that a key press renders nothing in React but the keys. */
+export function usePracticeField(): PracticeField {
+  return useState(createField)[0];
+}

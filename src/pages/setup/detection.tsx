@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useLocalState } from '@/shared/settings/app/use-local-state';
+import { Field } from '@/shared/ui/field';
+import { Row } from '@/shared/ui/row';
+import { useTheme } from '@/shared/ui/theme';
+import { Words } from '@/shared/ui/words';
+
+/** iOS does not tell an app whether its keyboard is on. The app knows once the keyboard has appeared in it. */
+export function Detection(): ReactElement {
+  const theme = useTheme();
+  const isDetected = useLocalState(({ lastSeenAt }) => lastSeenAt !== null);
+  return (
+    <Row>
+      <Words kind="label" role="status" style={isDetected && { color: theme.accent }}>
+        {isDetected ? 'Keyboard detected' : 'Not yet enabled'}
+      </Words>
+      <Field aria-label="Field for detecting the keyboard" placeholder="Tap here and choose it" returnKeyType="done" />
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { keyboardLink } from '@/shared/native/keyboard-link';
+import { changeLocalState, useLocalState } from '@/shared/settings/app/use-local-state';
+import { Button } from '@/shared/ui/button';
+import { Screen } from '@/shared/ui/screen';
+import { Words } from '@/shared/ui/words';
+import { Detection } from './detection';
+import { Fan } from './fan';
+import { Steps } from './steps';
+
+function practise(): void {
+  changeLocalState({ setupCompleted: true });
+  router.navigate('/practice');
+}
+
+export function SetupScreen(): ReactElement {
+  const needsEnabling = useLocalState(({ lastSeenAt }) => keyboardLink !== null && lastSeenAt === null);
+  const footer = (
+    <>
+      {keyboardLink && <Button label="Open Settings" kind={needsEnabling ? 'main' : 'plain'} onPress={() => void openSettings()} />}
+      <Button label="Go to Practice" kind={needsEnabling ? 'plain' : 'main'} onPress={practise} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <View style={styles.head}>
+        <Words kind="title" style={styles.title}>
+          Every letter under one thumb
+        </Words>
+        <Fan />
+      </View>
+      {keyboardLink ? (
+        <Detection />
+      ) : (
+        <Words>The system keyboard is for iOS. Here you can type on the same board in Practice. On an iPhone or iPad:</Words>
+      )}
+      <Steps />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  title: { flex: 1 },
+});

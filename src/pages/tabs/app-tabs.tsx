@@ -1,0 +1,47 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnnouncements } from '@/shared/settings/app/use-keyboard-presence';
+import { loadLocalState } from '@/shared/settings/app/use-local-state';
+import { loadSettings } from '@/shared/settings/app/use-settings';
+import { capitalize } from '@/shared/text/words';
+import { startEngine } from '@/shared/ui/board/use-engine';
+import { useTheme } from '@/shared/ui/theme';
+import { TabIcon, type TabName } from './tab-icon';
+
+const TABS: TabName[] = ['setup', 'practice', 'settings', 'about'];
+
+/** The app's root. The tabs wait for what is stored, so that no screen shows a default that is not in force. */
+export function AppTabs(): ReactElement {
+  const theme = useTheme();
+  const [isLoaded, setLoaded] = useState(false);
+  useEffect(() => {
+    void startEngine();
+    void Promise.all([loadSettings(), loadLocalState()]).then(() => setLoaded(true));
+  }, []);
+  useAnnouncements();
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.ground }}>
+      <StatusBar style="auto" />
+      {isLoaded && (
+        <Tabs
+          screenOptions={{
+            headerShown: false,
+            sceneStyle: { backgroundColor: theme.ground },
+            tabBarActiveTintColor: theme.accent,
+            tabBarInactiveTintColor: theme.quietInk,
+            tabBarStyle: { backgroundColor: theme.ground, borderColor: theme.hairline },
+          }}
+        >
+          {TABS.map((name) => (
+            <Tabs.Screen key={name} name={name} options={{ title: capitalize(name), tabBarIcon: ({ color }) => <TabIcon name={name} color={color} /> }} />
+          ))}
+          <Tabs.Screen name="index" options={{ href: null }} />
+          <Tabs.Screen name="+not-found" options={{ href: null }} />
+        </Tabs>
+      )}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,29 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { ROOT } from '../paths';
+
+/** No telemetry, no look-ups at Expo's servers, and no announcing itself on the local network. */
+const QUIET = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Runs Expo's command line, and throws with what it printed if it fails. */
+export function expo(args: string[], { cwd = ROOT, show = false, env = {} } = {}): void {
+  const cli = createRequire(join(ROOT, 'package.json')).resolve('expo/bin/cli');
+  const { status, stdout, stderr } = spawnSync(process.execPath, [cli, ...args], {
+    cwd,
+    env: { ...process.env, ...QUIET, ...env },
+    stdio: show ? 'inherit' : 'pipe',
+    encoding: 'utf8',
+  });
+  // No status means that it was stopped from the terminal.
+  if (status !== 0 && !(show && status === null)) throw new Error(`expo ${args.join(' ')} failed.\n${stdout ?? ''}${stderr ?? ''}`);
+}
+
+/** Returns the folder that holds the release build. */
+export function exportApp(platform: 'web' | 'ios' | 'android'): string {
+  const folder = join(ROOT, 'build', platform);
+  // Hermes's compiler has no build for Arm on Linux.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  expo(['export', '--platform', platform, '--output-dir', folder, ...bytecode], { env: { NODE_ENV: 'production' } });
+  return folder;
+}

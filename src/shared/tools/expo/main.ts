@@ -1,0 +1,3 @@
+import { expo } from './expo-cli';
+
+expo(process.argv.slice(2), { show: true });

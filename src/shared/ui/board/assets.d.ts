@@ -1,0 +1,4 @@
+declare module '*.bin' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,56 @@
+import { memo, type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { KEEP_FOCUS } from './input-props';
+import { KeyView } from './key-view';
+import { Previews } from './previews';
+import { touchGesture } from './touch-gesture';
+import { type BoardProps, useBoardHost } from './use-board-host';
+import { useScene } from './use-scene';
+
+const FLIP_MS = 220;
+
+/** Turns the keys over when the hand changes. With Reduce Motion, reanimated goes straight to the end. */
+function useFlip(): ReturnType<typeof useAnimatedStyle<{ transform: { scaleX: number }[] }>> {
+  const turn = useSharedValue(1);
+  useEffect(
+    () =>
+      useScene.subscribe(({ board }, { board: last }) => {
+        if (!board || !last || board.side === last.side || [board.side, last.side].includes('both')) return;
+        turn.set(-1);
+        turn.set(withTiming(1, { duration: FLIP_MS }));
+      }),
+    [turn],
+  );
+  return useAnimatedStyle(() => ({ transform: [{ scaleX: turn.get() }] }));
+}
+
+/** The app's own keyboard. It draws the engine's scene and forwards touches, and decides nothing. */
+export const Board = memo(function Board(props: BoardProps): ReactElement | null {
+  const { send } = useBoardHost(props);
+  const board = useScene((scene) => scene.board);
+  const gesture = useMemo(() => touchGesture(send), [send]);
+  const activate = useCallback((key: string) => send({ type: 'activate', key }), [send]);
+  const flip = useFlip();
+  if (!board) return null;
+
+  const { width, height, background, cornerRadius, shadow, keys } = board;
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="board" role="group" aria-label="Keyboard" collapsable={false} style={{ width, height, backgroundColor: background }} {...KEEP_FOCUS}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.untouchable, flip]}>
+          {/* By place, not by id, so that a change of board reuses the views. */}
+          {keys.map((shape, i) => (
+            <KeyView key={i} shape={shape} cornerRadius={cornerRadius} shadow={shadow} onActivate={activate} />
+          ))}
+          <Previews />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,64 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { KeyShape, Polyline, Rect } from '@/shared/keyboard/scene/scene-types';
+import { activation } from './input-props';
+import { LabelView } from './label-view';
+import { useScene } from './use-scene';
+
+interface Props {
+  shape: KeyShape;
+  cornerRadius: number;
+  shadow: string;
+  onActivate: (key: string) => void;
+}
+
+const pathOf = (line: Polyline): string => `M${line.join(' ')}`;
+
+function boundsOf(outline: Polyline, margin: number): Rect {
+  const [xs, ys] = [0, 1].map((axis) => outline.filter((_, i) => i % 2 === axis));
+  const [x, y] = [xs, ys].map((values) => Math.floor(Math.min(...values) - margin));
+  return { x, y, width: Math.ceil(Math.max(...xs) + margin) - x, height: Math.ceil(Math.max(...ys) + margin) - y };
+}
+
+export const KeyView = memo(function KeyView({ shape, cornerRadius, shadow, onActivate }: Props): ReactElement | null {
+  const face = useScene(({ faces }) => faces[shape.id]);
+  const { bounds, path, shadowPath } = useMemo(
+    () => ({
+      bounds: boundsOf(shape.outline, cornerRadius + 1),
+      path: `${pathOf(shape.outline)}Z`,
+      shadowPath: `${pathOf(shape.outline.map((value, i) => value + (i % 2)))}Z`,
+    }),
+    [shape, cornerRadius],
+  );
+  if (!face) return null;
+
+  const { x, y, width, height } = bounds;
+  const { fill, icon, labels, name, disabled } = face;
+  const { frame } = shape;
+  return (
+    <View style={[styles.placed, { left: x, top: y, width, height }]}>
+      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`} strokeLinejoin="round" strokeLinecap="round">
+        {!disabled && <Path d={shadowPath} fill={shadow} stroke={shadow} strokeWidth={2 * cornerRadius} />}
+        <Path d={path} fill={fill} stroke={fill} strokeWidth={2 * cornerRadius} />
+        {icon && <Path d={icon.lines.map(pathOf).join('')} fill={icon.filled ? icon.color : 'none'} stroke={icon.color} strokeWidth={icon.width} />}
+      </Svg>
+      {labels.map((label, i) => (
+        <LabelView key={i} label={label} within={bounds} />
+      ))}
+      <View
+        accessible
+        role="button"
+        aria-label={name}
+        aria-disabled={disabled}
+        testID={`key-${shape.id}`}
+        style={[styles.placed, { left: frame.x - x, top: frame.y - y, width: frame.width, height: frame.height }]}
+        {...activation(() => onActivate(shape.id))}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  placed: { position: 'absolute' },
+});

@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Engine } from '@/shared/keyboard/engine';
+import { DEFAULT_TRAITS, type Surroundings } from '@/shared/keyboard/protocol';
+import { useSettings } from '@/shared/settings/app/use-settings';
+import { settingsOf } from '@/shared/settings/record';
+import { useTheme } from '../theme';
+import { type BoardField, BoardHost } from './board-host';
+
+export interface BoardProps {
+  engine: Engine;
+  field: BoardField;
+  width: number;
+  /** The emoji key, or a hold on the layout key, asks for another keyboard. It must keep its identity between renders. */
+  onSwitchKeyboard: () => void;
+}
+
+/** The screen that holds the board keeps it inside the safe area. */
+const NO_INSETS = { left: 0, right: 0, bottom: 0 };
+
+/** Opens the keyboard while the component is mounted, and tells it of every change around it. */
+export function useBoardHost({ engine, field, width, onSwitchKeyboard }: BoardProps): BoardHost {
+  const host = useMemo(() => new BoardHost(engine, field, onSwitchKeyboard), [engine, field, onSwitchKeyboard]);
+  const window = useWindowDimensions();
+  const { dark } = useTheme();
+  const surroundings = useMemo(
+    (): Surroundings => ({ screen: [window.width, window.height], panelWidth: width, insets: NO_INSETS, dark, needsGlobe: false }),
+    [window.width, window.height, width, dark],
+  );
+
+  const open = useEffectEvent(() =>
+    host.send({ type: 'open', surroundings, traits: DEFAULT_TRAITS, settings: settingsOf(useSettings.getState().record) }),
+  );
+  useLayoutEffect(() => {
+    open();
+    return () => host.send({ type: 'close' });
+  }, [host]);
+  useLayoutEffect(() => host.send({ type: 'surroundings', surroundings }), [host, surroundings]);
+  useEffect(() => host.watchField(), [host]);
+  // Once every save has ended, the stored settings are in force, which also takes back a change that failed to save.
+  useEffect(
+    () => useSettings.subscribe(({ record, saving }) => saving === 0 && host.send({ type: 'settings', settings: settingsOf(record) })),
+    [host],
+  );
+  return host;
+}

@@ -1,0 +1,24 @@
+import { Platform, useColorScheme } from 'react-native';
+import { type Palette, paletteFor } from '@/shared/keyboard/scene/palette';
+
+export interface Theme extends Palette {
+  dark: boolean;
+  ground: string;
+  paper: string;
+  hairline: string;
+  danger: string;
+}
+
+const LIGHT: Theme = { ...paletteFor(false), dark: false, ground: '#faf5ee', paper: '#fffdf9', hairline: '#dfd4d6', danger: '#a8241b' };
+const DARK: Theme = { ...paletteFor(true), dark: true, ground: '#141015', paper: '#241e26', hairline: '#3d343f', danger: '#ffa79e' };
+
+export const SERIF = Platform.select({ ios: 'ui-serif', android: 'serif', default: 'ui-serif, Georgia, Charter, "Bitstream Charter", serif' });
+export const GUTTER = 20;
+/** The least height of anything that is tapped. */
+export const TARGET = 48;
+/** Lines longer than this are hard to read on a tablet. */
+export const COLUMN = 620;
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK : LIGHT;
+}

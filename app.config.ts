@@ -27,9 +27,13 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/shared/ui/assets/icon.png', backgroundColor: '#521441' },
     // Expo's template and modules ask for these. The click uses the view's own haptics, which need none.
-    blockedPermissions: ['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'INTERNET',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './src/shared/ui/assets/icon.png' },
   plugins: [

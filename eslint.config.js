@@ -6,9 +6,15 @@ const PAGES = ['about', 'practice', 'settings', 'setup', 'tabs'];
 const ENGINE = ['src/shared/{keyboard,suggestions,text,native/bundle}/**/*.ts', 'src/shared/settings/*.ts'];
 
 const TO_PAGES = { regex: '(^@/|\\.\\./)pages/', message: 'Imports run app → pages → shared.' };
-const TO_APP = { regex: '\\.\\./app/(_layout|index|about|practice|settings|setup)$', message: 'Nothing imports a route.' };
+const TO_APP = {
+  regex: '\\.\\./app/(_layout|index|about|practice|settings|setup)$',
+  message: 'Nothing imports a route.',
+};
 const TO_TOOLS = { regex: '(^@/shared/|\\.\\./)tools/', message: 'Shipping code never imports a tool.' };
-const TO_OTHER_PAGE = { regex: `^\\.\\./(${PAGES.join('|')})/`, message: 'What two pages share belongs in src/shared.' };
+const TO_OTHER_PAGE = {
+  regex: `^\\.\\./(${PAGES.join('|')})/`,
+  message: 'What two pages share belongs in src/shared.',
+};
 const IMPURE = {
   regex: '^(?!\\.|@/shared/(keyboard|suggestions|text|settings)/|valibot$|unicode-segmenter/)|/(ui|app)/',
   message: 'The engine is pure: it imports no platform code.',
@@ -28,7 +34,16 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       ...forbid(TO_PAGES, TO_TOOLS, IMPURE),
-      'no-restricted-globals': ['error', 'Date', 'performance', 'setTimeout', 'setInterval', 'fetch', 'console', 'process'],
+      'no-restricted-globals': [
+        'error',
+        'Date',
+        'performance',
+        'setTimeout',
+        'setInterval',
+        'fetch',
+        'console',
+        'process',
+      ],
       'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
     },
   },

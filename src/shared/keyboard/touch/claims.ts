@@ -5,7 +5,7 @@ export const KEY_PITCH = 42;
 /** The best line between two keys moves this far, about 3 pt, for each factor of e between their odds. */
 const POINTS_PER_NAT = THUMB_SPREAD ** 2 / KEY_PITCH;
 /** No claim is deeper, however sure the model is. */
-export const DEEPEST_CLAIM = 14;
+export const DEEPEST_CLAIM = 18;
 /** How far a letter claims into a key whose stray tap is costly. */
 export const CLAIM_ON_COSTLY = 9;
 

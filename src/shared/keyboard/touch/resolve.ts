@@ -12,10 +12,12 @@ const ANCHOR = 10;
 /** Further than this from every key, a touch is a palm on the empty part of a wide panel. */
 const WIDEST_GAP = 48;
 /** A stray pick replaces the word, which is worse than a stray letter, so a shortcut's odds count for less. */
-const STRAY_PICK = 6;
+const STRAY_PICK = 8;
 
 /** Punctuation is rarer than the letters and shortcuts around it. */
-const CLAIM_ON_MARK = 5;
+const CLAIM_ON_MARK = 8;
+/** However likely its word, a shortcut takes only the very edge of a letter. */
+const PICK_ON_LETTER = 4;
 
 const types = ({ def }: Key): boolean => isLetter(def) || def.kind === 'space';
 const picks = ({ def }: Key): boolean => def.slot !== undefined;
@@ -26,10 +28,12 @@ const away = ({ center }: Key, { x, y }: Point): number => Math.hypot(x - center
 /** By how many points a neighbour that is `distance` from the touch wins it from the touched key. */
 function lead(neighbour: Key, touched: Key, point: Point, distance: number, chanceOf: ChanceOf): number {
   if (!isModelled(neighbour)) return 0;
-  if (!isModelled(touched)) return chanceOf(neighbour) === 0 ? 0 : (touched.def.kind === 'char' ? CLAIM_ON_MARK : CLAIM_ON_COSTLY) - distance;
+  if (!isModelled(touched))
+    return chanceOf(neighbour) === 0 ? 0 : (touched.def.kind === 'char' ? CLAIM_ON_MARK : CLAIM_ON_COSTLY) - distance;
   const [mine, theirs] = [chanceOf(neighbour), chanceOf(touched)];
   if (mine === undefined || theirs === undefined) return 0;
   const claim = claimByOdds(picks(neighbour) ? mine / STRAY_PICK : mine, picks(touched) ? theirs / STRAY_PICK : theirs);
+  if (picks(neighbour) && types(touched)) return Math.min(claim, PICK_ON_LETTER) - distance;
   // A thumb aims at a letter's centre, but anywhere along a wide key.
   const bothLetters = isLetter(neighbour.def) && isLetter(touched.def);
   return claim - (bothLetters ? pastMidline(away(neighbour, point), away(touched, point)) : distance);

@@ -5,5 +5,6 @@ import { seededRandom } from '../random';
 /** Gives where a simulated unsteady thumb lands when it aims at a point. It stays on the panel. */
 export function unsteadyThumb(panel: Pair, seed: number = 1): (aim: Pair) => Pair {
   const random = seededRandom(seed);
-  return (aim) => aim.map((at, axis) => Math.max(0, Math.min(panel[axis], at + THUMB_SPREAD * random.normal()))) as Pair;
+  return (aim) =>
+    aim.map((at, axis) => Math.max(0, Math.min(panel[axis], at + THUMB_SPREAD * random.normal()))) as Pair;
 }

@@ -25,7 +25,7 @@ export function measureSlips(typist: Typist, lines: string[][]): object {
   };
   const tryEnding = (context: string, word: string): void => {
     let typed = 0;
-    for (start(context); typed < word.length && slotOf(typist, word) < 0; ) start(context + word.slice(0, ++typed));
+    for (start(context); typed < word.length && slotOf(typist, word) < 0;) start(context + word.slice(0, ++typed));
     aim(typed < word.length ? typist.pickKey(slotOf(typist, word)) : 'space');
     if (plain(host.field.before) !== `${context}${word} `) tally.missedEndings++;
   };

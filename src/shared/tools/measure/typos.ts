@@ -10,5 +10,9 @@ export function measureTypos(typist: Typist, lines: string[][]): object {
     typist.type(typo);
     return slotOf(typist, intended) >= 0;
   });
-  return { typos: pairs.length, skipped: lines.length - pairs.length, intendedOffered: share(offered.length, pairs.length) };
+  return {
+    typos: pairs.length,
+    skipped: lines.length - pairs.length,
+    intendedOffered: share(offered.length, pairs.length),
+  };
 }

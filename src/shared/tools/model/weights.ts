@@ -25,6 +25,10 @@ const FEWEST_WORDS = 20_000;
 const IMPERSONAL_WEIGHT = 0.6;
 const PERSONAL = /^(?:i|me|my|we|us|our|you|your|please|thanks|let's)(?:'|$)/i;
 
+/** Tatoeba's stock characters. They are so many that even a plausible rate would put them on the rail. */
+const STOCK_NAME = /^(?:Tom|Mary|Ziri|Rima|Sami|Layla|Yanni|Skura|Mennad|Fadil)(?:'|$)/;
+const STOCK_WEIGHT = 0.0005;
+
 interface Tally {
   words: number;
   counts: Map<string, number>;
@@ -72,6 +76,7 @@ export function sentenceWeights(sentences: readonly Sentence[]): Float32Array {
     ]),
   );
   return Float32Array.from(sentences, ({ tokens, source }) => {
+    if (source === 'tatoeba' && tokens.some((token) => STOCK_NAME.test(token))) return STOCK_WEIGHT;
     const sourceQuirks = quirksBySource.get(source);
     const oddest = tokens.reduce((least, token) => Math.min(least, sourceQuirks?.get(token.toLowerCase()) ?? 1), 1);
     const voice = tokens.some((token) => PERSONAL.test(token)) ? 1 : IMPERSONAL_WEIGHT;

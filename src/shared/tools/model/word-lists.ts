@@ -13,10 +13,10 @@ export const EVERYDAY_WORDS = list(`
   PDF USB GPS ETA RSVP DIY
 `);
 
-/** In the spelling list, but nearly always a slip for a commoner word. */
+/** In the spelling list, but nearly always a slip for a commoner word, or a quirk of one source. */
 export const USUALLY_SLIPS = list(`
   cant wont thee ins ans fro whit wit's ares hes shes tho's ups's teds ides ya's im ive id thats whats lets's
-  yous hows whys yea's ole nae tha ll ve re em th st nd rd de la le el ur ya's
+  yous hows whys yea's ole nae tha ll ve re em th st nd rd de la le el ur ubuntu kubuntu
 `);
 
 /** On the obscenity lists, but with an everyday meaning or a neutral word for people. */

@@ -1,0 +1,13 @@
+import * as bundle from '@/shared/native/bundle/entry';
+import { readModel } from '@/shared/tools/drive/load-bundle';
+import { Typist } from '@/shared/tools/drive/typist';
+import { VirtualHost } from '@/shared/tools/drive/virtual-host';
+
+export const MODEL = readModel();
+
+/** A fresh engine, behind the extension's entry points. */
+export function startKeyboard(Host = VirtualHost, model = MODEL) {
+  bundle.start(model);
+  const host = new Host(bundle);
+  return { host, typist: new Typist(host) };
+}

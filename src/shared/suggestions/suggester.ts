@@ -88,9 +88,9 @@ export class Suggester {
     }
   }
 
-  private withModel<T>(use: (model: WordModel, source: ModelSource) => T): T | undefined {
+  private withModel<T>(read: (model: WordModel, source: ModelSource) => T): T | undefined {
     try {
-      return this.loaded && use(this.loaded.model, this.loaded.source);
+      return this.loaded && read(this.loaded.model, this.loaded.source);
     } catch {
       this.loaded = undefined;
       this.reportOnce('The word model is damaged.');

@@ -39,6 +39,9 @@ export function sectorsOf({ inner, outer, keys }: Ring): (Sector & { name: strin
   });
 }
 
+/** The table's angles are rounded, which can lift a key's tip by this much. */
+const ROUNDING = 0.25;
+
 export function fitsLandscape({ outer, to }: Sector): boolean {
-  return outer * Math.sin(to * RADIANS) <= LANDSCAPE_HEIGHT;
+  return outer * Math.sin(to * RADIANS) <= LANDSCAPE_HEIGHT + ROUNDING;
 }

@@ -1,5 +1,5 @@
 import type { Surroundings } from '../protocol';
-import { fitsLandscape, RADIANS, sectorsOf } from './arc-plan';
+import { fitsLandscape, LANDSCAPE_HEIGHT, RADIANS, sectorsOf } from './arc-plan';
 import { LETTER_PLAN } from './letter-plan';
 
 /** The room for keys, inside the safe area, and how the one-thumb boards use it. */
@@ -40,7 +40,13 @@ export function panelFor({ screen, panelWidth, insets, needsGlobe }: Surrounding
   const isTablet = Math.min(...screen) >= SMALLEST_TABLET;
   const common = { width, isTablet, needsGlobe };
   if (!isTablet && screen[0] > screen[1] && width > 1.5 * BASE_RADIUS) {
-    return { ...common, shape: 'low', scale: 1, radius: BASE_RADIUS, height: Math.ceil(LOW_HEIGHT) };
+    return {
+      ...common,
+      shape: 'low',
+      scale: 1,
+      radius: BASE_RADIUS,
+      height: Math.min(LANDSCAPE_HEIGHT, Math.ceil(LOW_HEIGHT)),
+    };
   }
   if (width < BASE_RADIUS + SIDE_COLUMN) {
     const scale = Math.min(1, width / NARROWEST);

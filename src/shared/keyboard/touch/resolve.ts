@@ -17,7 +17,7 @@ const STRAY_PICK = 8;
 /** Punctuation is rarer than the letters and shortcuts around it. */
 const CLAIM_ON_MARK = 8;
 /** However likely its word, a shortcut takes only the very edge of a letter. */
-const PICK_ON_LETTER = 4;
+const PICK_ON_LETTER = 3;
 
 const types = ({ def }: Key): boolean => isLetter(def) || def.kind === 'space';
 const picks = ({ def }: Key): boolean => def.slot !== undefined;

@@ -20,8 +20,17 @@ export class AppPage {
     readonly devtools: CDPSession,
   ) {}
 
-  static async open(browser: Browser, url: string, { settings, prepare, ...options }: PageOptions = {}): Promise<AppPage> {
-    const context = await browser.newContext({ viewport: { width: 375, height: 812 }, hasTouch: true, reducedMotion: 'reduce', ...options });
+  static async open(
+    browser: Browser,
+    url: string,
+    { settings, prepare, ...options }: PageOptions = {},
+  ): Promise<AppPage> {
+    const context = await browser.newContext({
+      viewport: { width: 375, height: 812 },
+      hasTouch: true,
+      reducedMotion: 'reduce',
+      ...options,
+    });
     if (settings) {
       const record = JSON.stringify({ ...DEFAULT_RECORD, ...settings });
       await context.addInitScript((text) => (localStorage['keyboard-settings'] ??= text), record);
@@ -46,7 +55,10 @@ export class AppPage {
   }
 
   /** For a start or a move, `points` are all the fingers that are down. For an end, those that lift. */
-  async touch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', ...points: (Point & { id?: number })[]): Promise<void> {
+  async touch(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    ...points: (Point & { id?: number })[]
+  ): Promise<void> {
     await this.devtools.send('Input.dispatchTouchEvent', { type, touchPoints: points });
   }
 

@@ -22,7 +22,7 @@ const IMPURE = {
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
-  { ignores: ['build', 'dist', 'ios', 'android', '.expo', 'src/shared/native/keyboard/engine.js'] },
+  { ignores: ['build', 'dist', 'ios', 'android', '.expo'] },
   expo,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/shared/**'], ignores: TESTS, rules: forbid(TO_PAGES, TO_APP, TO_TOOLS) },

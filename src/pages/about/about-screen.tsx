@@ -14,7 +14,10 @@ const STORED = [
       keyboardLink ? 'In a folder that only this app and its keyboard can open.' : "In this app's own storage."
     }`,
   ],
-  ['Changes made on the keyboard', "The hand and layout that you last chose with its keys. In the iOS keyboard's own folder."],
+  [
+    'Changes made on the keyboard',
+    "The hand and layout that you last chose with its keys. In the iOS keyboard's own folder.",
+  ],
   [
     'Your place in this app',
     "Whether you finished Setup, the number of the last practice sentence, and when the app last saw the keyboard. In this app's own storage.",

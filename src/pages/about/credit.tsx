@@ -15,7 +15,12 @@ export function Credit({ licence, terms, credits }: CreditGroup): ReactElement {
           {credit}
         </Words>
       ))}
-      <Pressable role="button" aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={({ pressed }) => [styles.opener, pressed && styles.pressed]}>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={({ pressed }) => [styles.opener, pressed && styles.pressed]}
+      >
         <Words kind="label" style={{ color: theme.accent }}>
           {`${isOpen ? 'Hide' : 'Show'} licence: ${licence}`}
         </Words>

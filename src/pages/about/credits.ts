@@ -35,7 +35,11 @@ export const CREDITS: readonly CreditGroup[] = [
     ],
   },
   { licence: 'CC BY 3.0', terms: 'creativecommons.org/licenses/by/3.0', credits: ['CLINC150, Larson et al., 2019'] },
-  { licence: 'CC0 1.0', terms: 'creativecommons.org/publicdomain/zero/1.0', credits: ['Mozilla Common Voice contributors'] },
+  {
+    licence: 'CC0 1.0',
+    terms: 'creativecommons.org/publicdomain/zero/1.0',
+    credits: ['Mozilla Common Voice contributors'],
+  },
   {
     licence: 'MIT',
     terms: withoutHolder(mit.licenseText),

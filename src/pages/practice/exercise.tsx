@@ -47,7 +47,15 @@ export function Exercise({ field, props, usesOwnBoard, hints, children }: Props)
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center', padding: 16, paddingBottom: 10, gap: 10 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    padding: 16,
+    paddingBottom: 10,
+    gap: 10,
+  },
   field: { flex: 1, minHeight: 72 },
   buttons: { flexWrap: 'wrap', gap: 8 },
 });

@@ -37,15 +37,31 @@ export function PracticeScreen(): ReactElement {
   const direction = !isBeside ? 'column' : hand === 'right' ? 'row' : 'row-reverse';
   return (
     <KeyboardAvoidingView behavior="padding" enabled={!usesOwnBoard} style={styles.fill}>
-      <View style={[styles.fill, { flexDirection: direction, paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-        <Exercise {...practice} usesOwnBoard={usesOwnBoard} hints={<Hints usesOwnBoard={usesOwnBoard} askedForOtherKeyboard={askedForOtherKeyboard} />}>
-          {keyboardLink && <Button label={usesOwnBoard ? 'System keyboard' : "App's board"} onPress={() => setUsesOwnBoard(!usesOwnBoard)} />}
+      <View
+        style={[styles.fill, { flexDirection: direction, paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <Exercise
+          {...practice}
+          usesOwnBoard={usesOwnBoard}
+          hints={<Hints usesOwnBoard={usesOwnBoard} askedForOtherKeyboard={askedForOtherKeyboard} />}
+        >
+          {keyboardLink && (
+            <Button
+              label={usesOwnBoard ? 'System keyboard' : "App's board"}
+              onPress={() => setUsesOwnBoard(!usesOwnBoard)}
+            />
+          )}
           {/* The system keyboard covers the tabs, and return does not close a multiline field. */}
           {!usesOwnBoard && <Button label="Done" onPress={Keyboard.dismiss} />}
         </Exercise>
         {usesOwnBoard && engine && isFocused && (
           <View style={[styles.dock, { backgroundColor: theme.panel }]}>
-            <Board engine={engine} field={practice.field} width={isBeside ? BOARD_BESIDE : width - left - right} onSwitchKeyboard={switchKeyboard} />
+            <Board
+              engine={engine}
+              field={practice.field}
+              width={isBeside ? BOARD_BESIDE : width - left - right}
+              onSwitchKeyboard={switchKeyboard}
+            />
           </View>
         )}
       </View>

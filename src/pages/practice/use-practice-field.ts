@@ -11,7 +11,11 @@ function createField() {
   const field: PracticeField['field'] = {
     read() {
       const { value, selection } = store.getState();
-      return { before: value.slice(0, selection.start), selected: value.slice(selection.start, selection.end), after: value.slice(selection.end) };
+      return {
+        before: value.slice(0, selection.start),
+        selected: value.slice(selection.start, selection.end),
+        after: value.slice(selection.end),
+      };
     },
     apply(edits) {
       const { before, after } = edits.reduce(applyEdit, field.read());

@@ -5,7 +5,11 @@ import type { Edit } from '@/shared/keyboard/protocol';
 import type { PracticeField } from './practice-field';
 
 function textOf({ value, selectionStart, selectionEnd }: HTMLTextAreaElement): FieldText {
-  return { before: value.slice(0, selectionStart), selected: value.slice(selectionStart, selectionEnd), after: value.slice(selectionEnd) };
+  return {
+    before: value.slice(0, selectionStart),
+    selected: value.slice(selectionStart, selectionEnd),
+    after: value.slice(selectionEnd),
+  };
 }
 
 function carryOut(area: HTMLTextAreaElement, edit: Edit): void {

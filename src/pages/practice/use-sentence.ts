@@ -4,7 +4,9 @@ import { sentenceAfter } from './sentences';
 
 /** The sentence on show and a way to change it. It is never the same twice running, even across a restart. */
 export function useSentence(): [text: string, change: () => void] {
-  const [sentence, setSentence] = useState(() => sentenceAfter(useLocalState.getState().lastPracticeIndex, Math.random()));
+  const [sentence, setSentence] = useState(() =>
+    sentenceAfter(useLocalState.getState().lastPracticeIndex, Math.random()),
+  );
   useEffect(() => changeLocalState({ lastPracticeIndex: sentence.id }), [sentence]);
   return [sentence.text, () => setSentence(sentenceAfter(sentence.id, Math.random()))];
 }

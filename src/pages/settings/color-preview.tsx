@@ -11,7 +11,13 @@ export function ColorPreview(): ReactElement {
   return (
     <View style={styles.row}>
       {QWERTY_ROWS.map((letters, row) => (
-        <View key={letters} accessible role="img" aria-label={`${ROW_NAMES[row]} QWERTY row's color`} style={[styles.chip, { backgroundColor: tints[row] }]}>
+        <View
+          key={letters}
+          accessible
+          role="img"
+          aria-label={`${ROW_NAMES[row]} QWERTY row's color`}
+          style={[styles.chip, { backgroundColor: tints[row] }]}
+        >
           <Words>{[...letters.slice(0, 4)].join(' ')}</Words>
         </View>
       ))}

@@ -22,7 +22,9 @@ export function Reset(): ReactElement {
         <SafeAreaView style={styles.shade}>
           <View style={[styles.sheet, { backgroundColor: theme.paper }]}>
             <Words kind="heading">Reset to defaults?</Words>
-            <Words>The keyboard goes back to the one-thumb layout for the right hand, with no colors and no click.</Words>
+            <Words>
+              The keyboard goes back to the one-thumb layout for the right hand, with no colors and no click.
+            </Words>
             <Button label="Reset" kind="danger" onPress={confirm} />
             <Button label="Cancel" onPress={close} />
           </View>

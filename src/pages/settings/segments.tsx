@@ -17,7 +17,11 @@ export function Segments<Value extends string>({ title, labels, value, onChoose 
   return (
     <Row>
       <Words kind="label">{title}</Words>
-      <View role="radiogroup" aria-label={title} style={[styles.track, { backgroundColor: theme.paper, borderColor: theme.hairline }]}>
+      <View
+        role="radiogroup"
+        aria-label={title}
+        style={[styles.track, { backgroundColor: theme.paper, borderColor: theme.hairline }]}
+      >
         {(Object.keys(labels) as Value[]).map((option) => {
           const isChosen = option === value;
           const [resting, down] = isChosen ? [theme.accent, theme.pressedAccent] : ['transparent', theme.slot];
@@ -42,5 +46,12 @@ export function Segments<Value extends string>({ title, labels, value, onChoose 
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderWidth: 1, borderRadius: TARGET, padding: 2 },
-  segment: { flex: 1, minHeight: TARGET - 4, borderRadius: TARGET, alignItems: 'center', justifyContent: 'center', padding: 6 },
+  segment: {
+    flex: 1,
+    minHeight: TARGET - 4,
+    borderRadius: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 6,
+  },
 });

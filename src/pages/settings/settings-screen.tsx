@@ -27,8 +27,14 @@ export function SettingsScreen(): ReactElement {
       </Words>
       {keyboardLink && (
         <>
-          <Words kind="note">Changed the hand or layout on the keyboard? Open it here, and this screen catches up.</Words>
-          <Field aria-label="Field for opening the keyboard" placeholder="Tap to open the keyboard" returnKeyType="done" />
+          <Words kind="note">
+            Changed the hand or layout on the keyboard? Open it here, and this screen catches up.
+          </Words>
+          <Field
+            aria-label="Field for opening the keyboard"
+            placeholder="Tap to open the keyboard"
+            returnKeyType="done"
+          />
         </>
       )}
       <Segments
@@ -37,7 +43,12 @@ export function SettingsScreen(): ReactElement {
         value={record.layoutMode}
         onChoose={(layoutMode) => changeSettings({ layoutMode })}
       />
-      <Segments title="Hand" labels={{ left: 'Left', right: 'Right' }} value={record.hand} onChoose={(hand) => changeSettings({ hand })} />
+      <Segments
+        title="Hand"
+        labels={{ left: 'Left', right: 'Right' }}
+        value={record.hand}
+        onChoose={(hand) => changeSettings({ hand })}
+      />
       <Toggle
         title="Learning Colors"
         note="Tints each letter by its QWERTY row."
@@ -46,7 +57,12 @@ export function SettingsScreen(): ReactElement {
       >
         <ColorPreview />
       </Toggle>
-      <Toggle title="Key click" note="Where the system allows it." value={record.keySound} onChange={(keySound) => changeSettings({ keySound })} />
+      <Toggle
+        title="Key click"
+        note="Where the system allows it."
+        value={record.keySound}
+        onChange={(keySound) => changeSettings({ keySound })}
+      />
     </Screen>
   );
 }

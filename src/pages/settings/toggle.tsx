@@ -17,12 +17,23 @@ export function Toggle({ title, note, value, onChange, children }: Props): React
   const theme = useTheme();
   return (
     <Row>
-      <Pressable role="switch" aria-label={title} aria-checked={value} onPress={() => onChange(!value)} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+      <Pressable
+        role="switch"
+        aria-label={title}
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
         <View style={styles.text}>
           <Words kind="label">{title}</Words>
           <Words kind="note">{note}</Words>
         </View>
-        <View style={[styles.track, { backgroundColor: value ? theme.accent : theme.empty, alignItems: value ? 'flex-end' : 'flex-start' }]}>
+        <View
+          style={[
+            styles.track,
+            { backgroundColor: value ? theme.accent : theme.empty, alignItems: value ? 'flex-end' : 'flex-start' },
+          ]}
+        >
           <View style={[styles.knob, { backgroundColor: value ? theme.onAccent : theme.quietInk }]} />
         </View>
       </Pressable>

@@ -20,7 +20,9 @@ export function SetupScreen(): ReactElement {
   const needsEnabling = useLocalState(({ lastSeenAt }) => keyboardLink !== null && lastSeenAt === null);
   const footer = (
     <>
-      {keyboardLink && <Button label="Open Settings" kind={needsEnabling ? 'main' : 'plain'} onPress={() => void openSettings()} />}
+      {keyboardLink && (
+        <Button label="Open Settings" kind={needsEnabling ? 'main' : 'plain'} onPress={() => void openSettings()} />
+      )}
       <Button label="Go to Practice" kind={needsEnabling ? 'plain' : 'main'} onPress={practise} />
     </>
   );
@@ -35,7 +37,9 @@ export function SetupScreen(): ReactElement {
       {keyboardLink ? (
         <Detection />
       ) : (
-        <Words>The system keyboard is for iOS. Here you can type on the same board in Practice. On an iPhone or iPad:</Words>
+        <Words>
+          The system keyboard is for iOS. Here you can type on the same board in Practice. On an iPhone or iPad:
+        </Words>
       )}
       <Steps />
     </Screen>

@@ -7,8 +7,14 @@ import { Words } from '@/shared/ui/words';
 const STEPS = [
   ['Open Settings', "Go to this app's page in the iOS Settings, and tap Keyboards."],
   ['Turn on One Hand Keyboard', 'That is all it needs. It never asks for Full Access.'],
-  ['Choose it', 'In any text field, hold the globe key and pick One Hand Keyboard. Password and phone-number fields keep the system keyboard.'],
-  ['Put Emoji next', 'The emoji key goes to the next keyboard in your list. In General › Keyboard › Keyboards, tap Edit and drag Emoji to just below this one.'],
+  [
+    'Choose it',
+    'In any text field, hold the globe key and pick One Hand Keyboard. Password and phone-number fields keep the system keyboard.',
+  ],
+  [
+    'Put Emoji next',
+    'The emoji key goes to the next keyboard in your list. In General › Keyboard › Keyboards, tap Edit and drag Emoji to just below this one.',
+  ],
 ];
 
 export function Steps(): ReactElement[] {

@@ -36,7 +36,11 @@ export function AppTabs(): ReactElement {
           }}
         >
           {TABS.map((name) => (
-            <Tabs.Screen key={name} name={name} options={{ title: capitalize(name), tabBarIcon: ({ color }) => <TabIcon name={name} color={color} /> }} />
+            <Tabs.Screen
+              key={name}
+              name={name}
+              options={{ title: capitalize(name), tabBarIcon: ({ color }) => <TabIcon name={name} color={color} /> }}
+            />
           ))}
           <Tabs.Screen name="index" options={{ href: null }} />
           <Tabs.Screen name="+not-found" options={{ href: null }} />

@@ -7,7 +7,10 @@ export function findProgram(...names: string[]): string | undefined {
 
 /** Runs a command, with its output on standard error, and says whether it succeeded. */
 export function succeeds(command: string, ...args: string[]): boolean {
-  return spawnSync(command, args, { stdio: ['ignore', 2, 2], env: { ...process.env, DEBIAN_FRONTEND: 'noninteractive' } }).status === 0;
+  return (
+    spawnSync(command, args, { stdio: ['ignore', 2, 2], env: { ...process.env, DEBIAN_FRONTEND: 'noninteractive' } })
+      .status === 0
+  );
 }
 
 export const isRoot = process.getuid?.() === 0;

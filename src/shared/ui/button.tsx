@@ -19,7 +19,10 @@ export function Button({ label, onPress, kind = 'plain' }: Props): ReactElement 
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.button, { backgroundColor: fill(pressed), borderColor: isMain ? theme.accent : theme.hairline }]}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: fill(pressed), borderColor: isMain ? theme.accent : theme.hairline },
+      ]}
     >
       <Words kind="label" style={[styles.label, { color }]}>
         {label}
@@ -29,6 +32,13 @@ export function Button({ label, onPress, kind = 'plain' }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: TARGET, borderRadius: TARGET / 2, borderWidth: 1, paddingHorizontal: 18, paddingVertical: 8, justifyContent: 'center' },
+  button: {
+    minHeight: TARGET,
+    borderRadius: TARGET / 2,
+    borderWidth: 1,
+    paddingHorizontal: 18,
+    paddingVertical: 8,
+    justifyContent: 'center',
+  },
   label: { textAlign: 'center' },
 });

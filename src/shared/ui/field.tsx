@@ -14,7 +14,11 @@ export function Field({ style, ...props }: FieldProps): ReactElement {
       autoComplete="off"
       placeholderTextColor={theme.quietInk}
       selectionColor={theme.accent}
-      style={[styles.field, { color: theme.ink, backgroundColor: theme.paper, borderColor: theme.hairline, outlineColor: theme.accent }, style]}
+      style={[
+        styles.field,
+        { color: theme.ink, backgroundColor: theme.paper, borderColor: theme.hairline, outlineColor: theme.accent },
+        style,
+      ]}
       {...props}
     />
   );

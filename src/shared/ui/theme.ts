@@ -9,10 +9,28 @@ export interface Theme extends Palette {
   danger: string;
 }
 
-const LIGHT: Theme = { ...paletteFor(false), dark: false, ground: '#faf5ee', paper: '#fffdf9', hairline: '#dfd4d6', danger: '#a8241b' };
-const DARK: Theme = { ...paletteFor(true), dark: true, ground: '#141015', paper: '#241e26', hairline: '#3d343f', danger: '#ffa79e' };
+const LIGHT: Theme = {
+  ...paletteFor(false),
+  dark: false,
+  ground: '#faf5ee',
+  paper: '#fffdf9',
+  hairline: '#dfd4d6',
+  danger: '#a8241b',
+};
+const DARK: Theme = {
+  ...paletteFor(true),
+  dark: true,
+  ground: '#141015',
+  paper: '#241e26',
+  hairline: '#3d343f',
+  danger: '#ffa79e',
+};
 
-export const SERIF = Platform.select({ ios: 'ui-serif', android: 'serif', default: 'ui-serif, Georgia, Charter, "Bitstream Charter", serif' });
+export const SERIF = Platform.select({
+  ios: 'ui-serif',
+  android: 'serif',
+  default: 'ui-serif, Georgia, Charter, "Bitstream Charter", serif',
+});
 export const GUTTER = 20;
 /** The least height of anything that is tapped. */
 export const TARGET = 48;

@@ -15,7 +15,11 @@ const StoredState = v.object({
 /** What the app remembers for itself. The keyboard never reads it. */
 export type AppLocalState = v.InferOutput<typeof StoredState>;
 
-export const useLocalState = create<AppLocalState>(() => ({ setupCompleted: false, lastPracticeIndex: -1, lastSeenAt: null }));
+export const useLocalState = create<AppLocalState>(() => ({
+  setupCompleted: false,
+  lastPracticeIndex: -1,
+  lastSeenAt: null,
+}));
 
 // None of this is a choice of the user's, so when storage fails the app goes on with it in memory.
 export async function loadLocalState(): Promise<void> {

@@ -16,7 +16,8 @@ export function expo(args: string[], { cwd = ROOT, show = false, env = {} } = {}
     encoding: 'utf8',
   });
   // No status means that it was stopped from the terminal.
-  if (status !== 0 && !(show && status === null)) throw new Error(`expo ${args.join(' ')} failed.\n${stdout ?? ''}${stderr ?? ''}`);
+  if (status !== 0 && !(show && status === null))
+    throw new Error(`expo ${args.join(' ')} failed.\n${stdout ?? ''}${stderr ?? ''}`);
 }
 
 /** Returns the folder that holds the release build. */

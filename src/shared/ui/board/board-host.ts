@@ -41,7 +41,9 @@ export class BoardHost {
   private serve(request: HostRequest): void {
     switch (request.type) {
       case 'click':
-        return void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Keyboard_Tap) : selectionAsync());
+        return void (Platform.OS === 'android'
+          ? performAndroidHapticsAsync(AndroidHaptics.Keyboard_Tap)
+          : selectionAsync());
       case 'saveSettings':
         return void changeSettings(request.change);
       case 'nextKeyboard':

@@ -38,7 +38,14 @@ export const Board = memo(function Board(props: BoardProps): ReactElement | null
   const { width, height, background, cornerRadius, shadow, keys } = board;
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="board" role="group" aria-label="Keyboard" collapsable={false} style={{ width, height, backgroundColor: background }} {...KEEP_FOCUS}>
+      <View
+        testID="board"
+        role="group"
+        aria-label="Keyboard"
+        collapsable={false}
+        style={{ width, height, backgroundColor: background }}
+        {...KEEP_FOCUS}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.untouchable, flip]}>
           {/* By place, not by id, so that a change of board reuses the views. */}
           {keys.map((shape, i) => (

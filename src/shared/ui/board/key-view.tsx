@@ -38,10 +38,23 @@ export const KeyView = memo(function KeyView({ shape, cornerRadius, shadow, onAc
   const { frame } = shape;
   return (
     <View style={[styles.placed, { left: x, top: y, width, height }]}>
-      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`} strokeLinejoin="round" strokeLinecap="round">
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${x} ${y} ${width} ${height}`}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      >
         {!disabled && <Path d={shadowPath} fill={shadow} stroke={shadow} strokeWidth={2 * cornerRadius} />}
         <Path d={path} fill={fill} stroke={fill} strokeWidth={2 * cornerRadius} />
-        {icon && <Path d={icon.lines.map(pathOf).join('')} fill={icon.filled ? icon.color : 'none'} stroke={icon.color} strokeWidth={icon.width} />}
+        {icon && (
+          <Path
+            d={icon.lines.map(pathOf).join('')}
+            fill={icon.filled ? icon.color : 'none'}
+            stroke={icon.color}
+            strokeWidth={icon.width}
+          />
+        )}
       </Svg>
       {labels.map((label, i) => (
         <LabelView key={i} label={label} within={bounds} />

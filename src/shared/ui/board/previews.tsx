@@ -21,7 +21,15 @@ export function Previews(): ReactElement {
         <View
           key={i}
           testID="preview"
-          style={{ position: 'absolute', left: frame.x, top: frame.y, width: frame.width, height: frame.height, borderRadius: cornerRadius, backgroundColor: fill }}
+          style={{
+            position: 'absolute',
+            left: frame.x,
+            top: frame.y,
+            width: frame.width,
+            height: frame.height,
+            borderRadius: cornerRadius,
+            backgroundColor: fill,
+          }}
         >
           <LabelView label={label} within={frame} />
         </View>

@@ -24,12 +24,23 @@ export function useBoardHost({ engine, field, width, onSwitchKeyboard }: BoardPr
   const window = useWindowDimensions();
   const { dark } = useTheme();
   const surroundings = useMemo(
-    (): Surroundings => ({ screen: [window.width, window.height], panelWidth: width, insets: NO_INSETS, dark, needsGlobe: false }),
+    (): Surroundings => ({
+      screen: [window.width, window.height],
+      panelWidth: width,
+      insets: NO_INSETS,
+      dark,
+      needsGlobe: false,
+    }),
     [window.width, window.height, width, dark],
   );
 
   const open = useEffectEvent(() =>
-    host.send({ type: 'open', surroundings, traits: DEFAULT_TRAITS, settings: settingsOf(useSettings.getState().record) }),
+    host.send({
+      type: 'open',
+      surroundings,
+      traits: DEFAULT_TRAITS,
+      settings: settingsOf(useSettings.getState().record),
+    }),
   );
   useLayoutEffect(() => {
     open();
@@ -39,7 +50,10 @@ export function useBoardHost({ engine, field, width, onSwitchKeyboard }: BoardPr
   useEffect(() => host.watchField(), [host]);
   // Once every save has ended, the stored settings are in force, which also takes back a change that failed to save.
   useEffect(
-    () => useSettings.subscribe(({ record, saving }) => saving === 0 && host.send({ type: 'settings', settings: settingsOf(record) })),
+    () =>
+      useSettings.subscribe(
+        ({ record, saving }) => saving === 0 && host.send({ type: 'settings', settings: settingsOf(record) }),
+      ),
     [host],
   );
   return host;

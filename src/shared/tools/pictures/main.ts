@@ -10,6 +10,7 @@ const DEVICES: Record<string, PageOptions> = {
     colorScheme: 'dark',
     settings: { hand: 'left', learningColors: true },
   },
+  large: { viewport: { width: 440, height: 956 }, settings: { hand: 'left' } },
   landscape: { viewport: { width: 812, height: 375 } },
   tablet: { viewport: { width: 744, height: 1133 }, colorScheme: 'dark' },
 };
@@ -25,7 +26,7 @@ try {
       await app.type('see you to');
       await save('letters');
       if (device === 'phone') await app.page.screenshot({ path: 'docs/pictures/practice.png', caret: 'initial' });
-      for (const key of ['numbers', 'symbols', 'layoutSwitch']) {
+      for (const key of ['numbers', 'symbols', 'nextPage', 'layoutSwitch']) {
         await app.tap(key);
         await save(key);
       }
